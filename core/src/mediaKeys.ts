@@ -1,0 +1,18 @@
+export function getUserMediaPrefix(userId: string): string {
+  return `users/${userId}/media`;
+}
+
+export function getUserMediaKey(userId: string, fileName: string): string {
+  return `${getUserMediaPrefix(userId)}/${fileName}`;
+}
+
+/** The id of the user who owns `key`, or null for template media. */
+export function getMediaOwnerId(key: string): string | null {
+  const [root, ownerId] = key.split('/');
+  return root === 'users' ? (ownerId ?? null) : null;
+}
+
+/** File names are unique across keys and their content never changes, so caches can use them as keys. */
+export function getMediaFileName(key: string): string {
+  return key.slice(key.lastIndexOf('/') + 1);
+}

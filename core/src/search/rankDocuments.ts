@@ -1,0 +1,71 @@
+// Ported to Kotlin and Swift: a change here needs the same change in both keyboards.
+import { EXACT_FACTOR, type WordMatch } from './matchQuery';
+import { decodePostings, MAX_TERM_WEIGHT, type Posting } from './postings';
+
+/** Tags, titles and recognized text reach this weight; related words do not. */
+const MIN_EXACT_WEIGHT = 60;
+
+export interface SearchHit {
+  documentNumber: number;
+  score: number;
+  /** True when every query word occurs literally in the meme's tags, title or text. */
+  isExact: boolean;
+}
+
+export interface PostingSource {
+  documentCount: number;
+  getPostingList(termIndex: number): string;
+}
+
+interface WordScore {
+  score: number;
+  isExact: boolean;
+}
+
+/** Inverse document frequency as an integer; a posting counts in proportion to its weight. */
+function getRarity(postings: Posting[], documentCount: number): number {
+  const weightSum = postings.reduce((sum, posting) => sum + posting.weight, MAX_TERM_WEIGHT);
+  return Math.round(10 * Math.log(2 + (documentCount * MAX_TERM_WEIGHT) / weightSum));
+}
+
+function scoreWord({ termMatches }: WordMatch, source: PostingSource): Map<number, WordScore> {
+  const scores = new Map<number, WordScore>();
+  for (const { termIndex, factor } of termMatches) {
+    const postings = decodePostings(source.getPostingList(termIndex));
+    const rarity = getRarity(postings, source.documentCount);
+    for (const { documentNumber, weight } of postings) {
+      const previous = scores.get(documentNumber);
+      scores.set(documentNumber, {
+        score: Math.max(previous?.score ?? 0, weight * factor * rarity),
+        isExact: previous?.isExact === true || (factor === EXACT_FACTOR && weight >= MIN_EXACT_WEIGHT),
+      });
+    }
+  }
+  return scores;
+}
+
+/** The second half of a look-up: exact hits first, then by score, then newest first. */
+export function rankDocuments(wordMatches: WordMatch[], source: PostingSource): SearchHit[] {
+  const hasOnlyStopWords = wordMatches.every((match) => match.isStopWord);
+  const totals = new Map<number, { score: number; exactCount: number; isHit: boolean }>();
+  for (const wordMatch of wordMatches) {
+    for (const [documentNumber, { score, isExact }] of scoreWord(wordMatch, source)) {
+      const total = totals.get(documentNumber) ?? { score: 0, exactCount: 0, isHit: false };
+      total.score += score;
+      total.exactCount += Number(isExact);
+      total.isHit ||= hasOnlyStopWords || !wordMatch.isStopWord;
+      totals.set(documentNumber, total);
+    }
+  }
+
+  const hits: SearchHit[] = [];
+  for (const [documentNumber, { score, exactCount, isHit }] of totals) {
+    if (isHit) hits.push({ documentNumber, score, isExact: exactCount === wordMatches.length });
+  }
+  return hits.sort(
+    (first, second) =>
+      Number(second.isExact) - Number(first.isExact) ||
+      second.score - first.score ||
+      second.documentNumber - first.documentNumber,
+  );
+}
