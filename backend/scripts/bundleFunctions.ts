@@ -1,0 +1,54 @@
+import { cp, mkdir, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { omit } from 'es-toolkit';
+import { build } from 'esbuild';
+
+import backendPackage from '../package.json' with { type: 'json' };
+
+const BACKEND_DIRECTORY = join(import.meta.dirname, '..');
+
+/**
+ * Writes a Firebase project to `outputDirectory`: the functions of `entryPath` with `core` inlined, their
+ * package.json, the rules and the indexes. `extraConfig` is merged into its firebase.json.
+ */
+export async function bundleFunctions(
+  entryPath: string,
+  outputDirectory: string,
+  extraConfig: object = {},
+): Promise<void> {
+  const dependencies = omit(backendPackage.dependencies, ['@quipstash/core']);
+  const writeJson = (fileName: string, value: object) =>
+    writeFile(join(outputDirectory, fileName), JSON.stringify(value, null, 2));
+
+  await rm(outputDirectory, { recursive: true, force: true });
+  await mkdir(outputDirectory, { recursive: true });
+  await build({
+    entryPoints: { index: entryPath },
+    outdir: join(outputDirectory, 'functions'),
+    bundle: true,
+    // Dynamic imports become separate chunks, so a function loads only the packages that it uses.
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20',
+    external: Object.keys(dependencies),
+  });
+  await writeJson('functions/package.json', {
+    name: 'quipstash-functions',
+    private: true,
+    type: 'module',
+    main: 'index.js',
+    engines: { node: '22' },
+    dependencies,
+  });
+  await writeJson('firebase.json', {
+    functions: { source: 'functions' },
+    firestore: { rules: 'firestore.rules', indexes: 'firestore.indexes.json' },
+    ...extraConfig,
+  });
+  await cp(join(BACKEND_DIRECTORY, '../.npmrc'), join(outputDirectory, 'functions/.npmrc'));
+  for (const fileName of ['firestore.rules', 'firestore.indexes.json']) {
+    await cp(join(BACKEND_DIRECTORY, fileName), join(outputDirectory, fileName));
+  }
+}
