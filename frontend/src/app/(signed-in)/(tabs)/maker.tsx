@@ -1,0 +1,1 @@
+export { MakerScreen as default } from '@/features/maker';

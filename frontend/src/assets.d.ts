@@ -1,0 +1,10 @@
+// Metro resolves these imports to asset ids.
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.ttf' {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,0 +1,1 @@
+export { MakerScreen } from './MakerScreen';

@@ -1,0 +1,3 @@
+export { MasonryGrid } from './MasonryGrid';
+export { MemeTile } from './MemeTile';
+export { Thumbnail } from './Thumbnail';

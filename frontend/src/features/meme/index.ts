@@ -1,0 +1,1 @@
+export { MemeScreen } from './MemeScreen';

@@ -1,0 +1,3 @@
+export function UnclaimedSharesPrompt() {
+  return null;
+}

@@ -1,0 +1,1 @@
+export { UnclaimedSharesPrompt } from './UnclaimedSharesPrompt';

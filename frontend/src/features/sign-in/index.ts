@@ -1,0 +1,2 @@
+export { AddEmailScreen } from './AddEmailScreen';
+export { SignInScreen } from './SignInScreen';

@@ -1,0 +1,115 @@
+import { findLimitViolation, hasImageSignature, SIGNATURE_LENGTH } from '@quipstash/core/mediaLimits';
+import { importRequestSchema, type ImportRequestInput } from '@quipstash/core/models/importJob';
+import type { Meme } from '@quipstash/core/models/meme';
+
+import { deleteProvisionalMemes, putMemes } from '../database/memeWrites';
+import {
+  deleteSaves,
+  insertSave,
+  setSaveStatus,
+  type OutboxSave,
+  type SaveFailure,
+} from '../database/saveRows';
+import type { LibraryContext } from '../session/libraryContext';
+import { stageEdits } from './edits';
+import { removeSaveFiles } from './outboxFiles';
+
+/** `sizeBytes` is measured from the file. Queueing the same `id` again creates no second meme. */
+export type SaveRequest = Omit<ImportRequestInput, 'sizeBytes'>;
+
+export interface FileSave {
+  request: SaveRequest;
+  /** A path from `getOutboxPath` that already holds the file. The outbox owns the file from now on. */
+  localPath: string;
+  fileName?: string | null;
+  durationMs?: number | null;
+  batch?: OutboxSave['batch'];
+  /** Shown, searched and sent until the server's meme, which has the request's id, replaces it. */
+  provisionalMeme?: Meme;
+}
+
+async function storeSave(
+  { database, events }: LibraryContext,
+  save: OutboxSave,
+  provisionalMeme?: Meme,
+): Promise<void> {
+  await database.runTransaction(async (transaction) => {
+    await insertSave(transaction, save);
+    if (provisionalMeme) await putMemes(transaction, [provisionalMeme], { isProvisional: true });
+  });
+  if (provisionalMeme) events.emit('change', 'memes');
+  events.emit('change', 'saves');
+  events.emit('savesQueued');
+}
+
+export function queueLinkSave(
+  context: LibraryContext,
+  request: SaveRequest & { url: string },
+): Promise<void> {
+  return storeSave(context, {
+    request: importRequestSchema.parse(request),
+    localPath: null,
+    fileName: null,
+    batch: null,
+    status: 'unsent',
+    failure: null,
+  });
+}
+
+/** Records a file that will not be uploaded, so that every input has a visible outcome. */
+export function recordRefusedFile(
+  context: LibraryContext,
+  save: Pick<FileSave, 'request' | 'batch' | 'fileName'>,
+  { message, detail }: SaveFailure,
+): Promise<void> {
+  const request = importRequestSchema.parse({ ...save.request, sizeBytes: 1 });
+  return storeSave(context, {
+    request,
+    localPath: null,
+    fileName: save.fileName ?? null,
+    batch: save.batch ?? null,
+    status: 'refused',
+    failure: { message, detail },
+  });
+}
+
+export async function queueFileSave(context: LibraryContext, save: FileSave): Promise<void> {
+  const { files } = context.platform;
+  const { localPath, fileName = null, batch = null, durationMs = null } = save;
+  const sizeBytes = (await files.getFileSize(localPath)) ?? 0;
+  const isImage = sizeBytes > 0 && hasImageSignature(await files.readBytes(localPath, 0, SIGNATURE_LENGTH));
+  const violation = findLimitViolation({ sizeBytes, isImage, durationMs });
+  if (violation) {
+    await files.removePath(localPath);
+    return recordRefusedFile(context, save, violation);
+  }
+  const request = importRequestSchema.parse({ ...save.request, sizeBytes });
+  await storeSave(
+    context,
+    { request, localPath, fileName, batch, status: 'unsent', failure: null },
+    save.provisionalMeme,
+  );
+}
+
+export async function retrySave(context: LibraryContext, id: string): Promise<void> {
+  await context.database.runTransaction(async (transaction) => {
+    await setSaveStatus(transaction, [id], { from: 'refused', to: 'unsent' });
+    await stageEdits(context, transaction, [id], { entity: 'importJob', operation: { type: 'retry' } });
+  });
+  context.events.emit('change', 'saves');
+  context.events.emit('savesQueued');
+  context.events.emit('editsQueued');
+}
+
+/** Cancels unfinished saves and dismisses failed ones. Memes that they already created stay. */
+export async function removeSaves(context: LibraryContext, ids: string[]): Promise<void> {
+  const removedSaves = await context.database.runTransaction(async (transaction) => {
+    await deleteProvisionalMemes(transaction, ids);
+    await stageEdits(context, transaction, ids, { entity: 'importJob', operation: { type: 'delete' } });
+    return deleteSaves(transaction, ids);
+  });
+  context.events.emit('change', 'saves');
+  context.events.emit('change', 'memes');
+  context.events.emit('editsQueued');
+  await removeSaveFiles(context.platform.files, removedSaves);
+}

@@ -1,0 +1,5 @@
+export type KeyboardStatus = 'on' | 'off' | 'unknown';
+
+export interface KeyboardBridge {
+  getKeyboardStatus(): Promise<KeyboardStatus>;
+}
