@@ -1,0 +1,23 @@
+import { initializeApp, type FirebaseApp } from 'firebase/app';
+import { connectAuthEmulator, type Auth } from 'firebase/auth';
+import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
+
+import type { Server } from '@/services/platform/server';
+
+import { createFirebaseServer } from '../../frontend/adapters/firebaseServer';
+import { getOrigin, HOST, PROJECT_ID, type Ports } from './addresses';
+
+/** The production Firebase adapter, connected to the emulators. */
+export function createEmulatorServer(
+  ports: Ports,
+  createAuth: (app: FirebaseApp) => Auth,
+  appName?: string,
+): { server: Server; app: FirebaseApp } {
+  const app = initializeApp({ projectId: PROJECT_ID, apiKey: 'emulator' }, appName);
+  const services = { auth: createAuth(app), firestore: getFirestore(app), functions: getFunctions(app) };
+  connectAuthEmulator(services.auth, getOrigin(ports.auth), { disableWarnings: true });
+  connectFirestoreEmulator(services.firestore, HOST, ports.firestore);
+  connectFunctionsEmulator(services.functions, HOST, ports.functions);
+  return { server: createFirebaseServer(services), app };
+}

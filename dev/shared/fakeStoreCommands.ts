@@ -1,0 +1,1 @@
+export type FakeStoreCommands = Record<never, never>;
