@@ -1,3 +1,4 @@
+import { NotoColorEmoji_400Regular } from '@expo-google-fonts/noto-color-emoji/400Regular';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { getStringAsync } from 'expo-clipboard';
 import { browserLocalPersistence, initializeAuth } from 'firebase/auth';
@@ -36,6 +37,8 @@ export async function createPlatform(): Promise<Platform> {
     network: createDeviceNetworkMonitor(),
     keyboardBridge: createFakeKeyboardBridge(files),
     mediaPicker: browserMediaPicker,
+    // CanvasKit has no system fonts.
+    fallbackFontAssets: [NotoColorEmoji_400Regular],
     createUuid: () => crypto.randomUUID(),
     logError: console.warn,
     readClipboardText: () => getStringAsync(),

@@ -1,3 +1,4 @@
+import { formatDuration } from '@quipstash/core/formatDuration';
 import { clamp } from 'es-toolkit';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
@@ -6,7 +7,6 @@ import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { SelectionMark } from '@/components/SelectionMark';
 import type { MemeSummary } from '@/services/database/memeReads';
-import { formatDuration } from '@/utils/format';
 
 import { Thumbnail } from './Thumbnail';
 

@@ -12,7 +12,7 @@ export interface FileStore {
   writeFile(path: string, content: string | Uint8Array): Promise<void>;
   appendBytes(path: string, bytes: Uint8Array): Promise<void>;
   copyFile(sourcePath: string, path: string): Promise<void>;
-  /** A rename, so that readers never see a partly written file. Both paths have the same root. */
+  /** Within one root. A reader never sees a partly written file, but may briefly find none. */
   moveFile(sourcePath: string, path: string): Promise<void>;
   readText(path: string): Promise<string>;
   readBytes(path: string, offset: number, length: number): Promise<Uint8Array<ArrayBuffer>>;

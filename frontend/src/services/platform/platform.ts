@@ -24,6 +24,8 @@ export interface HeadlessPlatform {
 export interface Platform extends HeadlessPlatform {
   mediaPicker: MediaPicker;
   billing: Billing;
+  /** Font assets for characters that neither the caption fonts nor the system's fonts cover. */
+  fallbackFontAssets?: number[];
   readClipboardText(): Promise<string>;
   /** Opens the system share sheet for a `FileStore` path. */
   shareFile(path: string, mime: string): Promise<void>;
