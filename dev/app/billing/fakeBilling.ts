@@ -1,9 +1,47 @@
-import type { Billing } from '@/services/platform/billing';
+import { RefusalError } from '@quipstash/core/errors';
+
+import type { Billing, BillingResult, StoreTransaction } from '@/services/platform/billing';
+
+import { callDevTools } from '../../shared/devTools';
+import { devPorts } from '../devPorts';
+import { createDevSwitch } from '../devSwitch';
+
+export const purchaseOutcomeSwitch = createDevSwitch<BillingResult['status'] | 'unavailable'>(
+  'purchaseOutcome',
+  'active',
+);
+/** The latest purchase of the device's store account. Setting it notifies the app, as a store event does. */
+export const purchaseTokenSwitch = createDevSwitch<string | null>('purchaseToken', null);
+
+async function listTransactions(): Promise<StoreTransaction[]> {
+  const purchaseToken = purchaseTokenSwitch.getValue();
+  if (!purchaseToken || !(await callDevTools(devPorts, 'isFakePurchaseActive', purchaseToken))) return [];
+  return [{ id: purchaseToken, purchaseToken, finishTransaction: async () => {} }];
+}
+
+async function purchase(billingAccountId: string): Promise<BillingResult> {
+  const status = purchaseOutcomeSwitch.getValue();
+  if (status === 'cancelled') return { status };
+  if (status === 'error' || status === 'unavailable')
+    return { status: 'error', message: 'The test store declined the payment.' };
+  const state = status === 'pending' ? 'pending' : 'renewing';
+  purchaseTokenSwitch.setValue(await callDevTools(devPorts, 'createFakePurchase', billingAccountId, state));
+  return status === 'pending' ? { status } : { status, transactions: await listTransactions() };
+}
 
 export function createFakeBilling(): Billing {
   return {
-    getProduct: async () => ({ productId: 'pro', displayPrice: '$2.99' }),
-    purchase: async () => ({ status: 'cancelled' }),
-    restore: async () => ({ status: 'cancelled' }),
+    platform: 'ios',
+    legalLinks: { termsUrl: 'https://example.com/terms', privacyPolicyUrl: 'https://example.com/privacy' },
+    getProduct: async () =>
+      purchaseOutcomeSwitch.getValue() === 'unavailable' ? null : { displayPrice: '$2.99', period: 'month' },
+    purchase,
+    restore: async () => ({ status: 'active', transactions: await listTransactions() }),
+    listTransactions,
+    subscribe: purchaseTokenSwitch.subscribe,
+    openSubscriptionSettings: () =>
+      Promise.reject(
+        new RefusalError('failed-precondition', 'Manage the test subscription in the DEV drawer.'),
+      ),
   };
 }

@@ -1,0 +1,2 @@
+export { PurchaseSync } from './PurchaseSync';
+export { UpgradeScreen } from './UpgradeScreen';
