@@ -1,0 +1,1 @@
+export { BrowserExtensionScreen as default } from '@/features/extension';

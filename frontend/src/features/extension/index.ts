@@ -1,0 +1,1 @@
+export { BrowserExtensionScreen } from './BrowserExtensionScreen';
