@@ -3,6 +3,7 @@ import {
   PAIRING_CODE_LENGTH,
   PAIRING_CODE_TTL_MS,
 } from '@quipstash/core/api/extension';
+import { formatDuration } from '@quipstash/core/formatDuration';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
@@ -13,7 +14,6 @@ import { ErrorText } from '@/components/ErrorText';
 import { Card } from '@/components/Section';
 import { usePlatform } from '@/services/hooks/contexts';
 import { describeError } from '@/utils/describeError';
-import { formatDuration } from '@/utils/format';
 
 const GROUP_LENGTH = PAIRING_CODE_LENGTH / 2;
 const COUNTDOWN_INTERVAL_MS = 1000;
