@@ -3,6 +3,9 @@ import { once } from 'node:events';
 import { retry } from 'es-toolkit';
 import { execa } from 'execa';
 
+import { addTemplates } from '../../backend/src/services/templates/addTemplates';
+import { BUILT_IN_TEMPLATES_DIRECTORY } from '../node/builtInTemplates';
+import { connectToEmulators } from '../node/connectToEmulators';
 import { seedDemoLibrary } from '../node/demo/seedDemoLibrary';
 import { DEV_PORT_VARIABLE, devSettings } from '../node/devSettings';
 import { startEmulators } from '../node/emulators';
@@ -33,7 +36,8 @@ async function startBundler(): Promise<void> {
 async function prepareApp(): Promise<void> {
   await callDevTools(ports, 'requeueAllTasks');
   await callDevTools(ports, 'runSweep');
-  console.log('Preparing the demo library…');
+  console.log('Preparing the templates and the demo library…');
+  await addTemplates(connectToEmulators(devSettings).mediaStore, BUILT_IN_TEMPLATES_DIRECTORY);
   await seedDemoLibrary(ports);
   await retry(() => fetch(getOrigin(ports.app)), { delay: 500, signal: stopController.signal });
   console.log(`\nQuipstash is running at ${getOrigin(ports.app)} (Ctrl+C stops it)`);
