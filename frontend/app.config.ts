@@ -12,6 +12,8 @@ const settingsSchema = z.object({
   EAS_PROJECT_ID: z.string().optional(),
   FIREBASE_API_KEY: z.string().optional(),
   FIREBASE_PROJECT_ID: z.string().optional(),
+  TERMS_URL: z.httpUrl().optional(),
+  PRIVACY_POLICY_URL: z.httpUrl().optional(),
 });
 
 function readSettings(): z.infer<typeof settingsSchema> {
@@ -40,6 +42,15 @@ export default {
     config: { usesNonExemptEncryption: false },
     // Native code derives this name from its bundle identifier.
     entitlements: { 'com.apple.security.application-groups': [`group.${settings.APPLICATION_ID}`] },
+    privacyManifests: {
+      NSPrivacyAccessedAPITypes: [
+        // Reason 3EC4.1: a custom keyboard app checks whether its keyboard is active.
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryActiveKeyboards',
+          NSPrivacyAccessedAPITypeReasons: ['3EC4.1'],
+        },
+      ],
+    },
   },
   android: {
     package: settings.APPLICATION_ID,
@@ -92,6 +103,7 @@ export default {
   ],
   extra: {
     firebase: { apiKey: settings.FIREBASE_API_KEY, projectId: settings.FIREBASE_PROJECT_ID },
+    legal: { termsUrl: settings.TERMS_URL, privacyPolicyUrl: settings.PRIVACY_POLICY_URL },
     eas: { projectId: settings.EAS_PROJECT_ID },
   },
 } satisfies ExpoConfig;

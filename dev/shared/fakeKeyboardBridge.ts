@@ -1,6 +1,14 @@
 import type { FileStore } from '@/services/platform/fileStore';
 import type { KeyboardBridge } from '@/services/platform/keyboardBridge';
 
+/** An Android phone whose keyboard is on, for devices without screens. */
+export const fakeKeyboardBridge: KeyboardBridge = {
+  getPhoneSystem: () => 'android',
+  getKeyboardStatus: async () => 'on',
+  openKeyboardSettings: () => Promise.resolve(),
+  showKeyboardPicker: () => Promise.resolve(),
+};
+
 export function createFakeKeyboardBridge(_files: FileStore): KeyboardBridge {
-  return { getKeyboardStatus: async () => 'on' };
+  return fakeKeyboardBridge;
 }

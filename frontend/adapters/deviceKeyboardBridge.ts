@@ -1,3 +1,12 @@
+import { Platform } from 'react-native';
+
 import type { KeyboardBridge } from '@/services/platform/keyboardBridge';
 
-export const deviceKeyboardBridge: KeyboardBridge = { getKeyboardStatus: async () => 'unknown' };
+import { keyboardBridgeModule } from '../modules/keyboard-bridge';
+
+export const deviceKeyboardBridge: KeyboardBridge = {
+  getPhoneSystem: () => (Platform.OS === 'ios' ? 'ios' : 'android'),
+  getKeyboardStatus: () => keyboardBridgeModule.getKeyboardStatus(),
+  openKeyboardSettings: () => keyboardBridgeModule.openKeyboardSettings(),
+  showKeyboardPicker: () => keyboardBridgeModule.showKeyboardPicker(),
+};

@@ -1,1 +1,2 @@
 export { KeyboardSettingsRow } from './KeyboardSettingsRow';
+export { KeyboardSetupScreen } from './KeyboardSetupScreen';

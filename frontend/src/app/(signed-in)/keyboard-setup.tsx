@@ -1,0 +1,1 @@
+export { KeyboardSetupScreen as default } from '@/features/keyboard';
