@@ -28,3 +28,45 @@ test('acceptance 5: searching "smug" finds the meme that the tagger gave that mo
   await app.getButton(/told you so/i).click();
   await expect(page.getByRole('group', { name: 'Mood' })).toContainText('smug');
 });
+
+test('"Clear filters" leaves the no-results state', async ({ app, page }) => {
+  await app.signIn();
+  await app.addCards(OTHER_CAPTIONS);
+  await app.getButton('Filter by type').click();
+  await page.getByRole('checkbox', { name: 'Videos' }).click();
+  await expect(page.getByText('No memes found')).toBeVisible();
+
+  await app.getButton('Clear filters').click();
+
+  await expect(app.memeTiles).toHaveCount(2);
+});
+
+test('a failed semantic search leaves the local results in place', async ({ app, page }) => {
+  await app.signIn();
+  await app.addCards(OTHER_CAPTIONS);
+  await page.route('**/us-central1/search', (route) => route.abort());
+
+  await Promise.all([page.waitForEvent('requestfailed', (request) => request.url().endsWith('/search')), app.searchLibrary('knokced')]);
+
+  await expect(app.memeTiles).toHaveAccessibleName(/my cat/i);
+});
+
+test('a screen that crashes offers a way on', async ({ app, page }) => {
+  await app.signIn();
+  await app.openTab('Collections');
+  await app.getButton('New collection').click();
+  // A collection's card formats its count while it renders.
+  const restoreFormatting = await page.evaluateHandle(() => {
+    const { toLocaleString } = Number.prototype;
+    Object.assign(Number.prototype, { toLocaleString: null });
+    return () => Object.assign(Number.prototype, { toLocaleString });
+  });
+
+  await app.submitSheet('Crashing');
+  await expect(page.getByText('Your memes and unsent saves are safe.')).toBeVisible();
+  await restoreFormatting.evaluate((restore) => void restore());
+  await app.getButton('Try again').click();
+
+  await app.openTab('Collections');
+  await expect(app.getButton('Crashing, 0 memes')).toBeVisible();
+});

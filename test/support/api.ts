@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import type { CodeAttempt } from '@quipstash/core/api/accounts';
 import type { Meme } from '@quipstash/core/models/meme';
 import { onTestFinished } from 'vitest';
 
@@ -10,7 +11,7 @@ import { renderCaptionCard } from '../../dev/node/captionCard';
 import { HeadlessDevice } from '../../dev/node/headlessDevice';
 import { getFunctionsUrl } from '../../dev/shared/addresses';
 import { callDevTools } from '../../dev/shared/devTools';
-import { createAddress } from './backend';
+import { createAddress, readSignInCode } from './backend';
 import { ports } from './testSettings';
 
 /** Disposed when the test finishes. */
@@ -71,4 +72,9 @@ export async function callRawEndpoint(
     body: JSON.stringify({ data: { endpoint, input } }),
   });
   return (await response.json()) as RawResponse;
+}
+
+export async function requestSignInCode(address: string): Promise<CodeAttempt> {
+  await callRawEndpoint('accounts.requestCode', { address });
+  return { address, code: await readSignInCode(address) };
 }

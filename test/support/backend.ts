@@ -4,6 +4,7 @@ import { DAY_MS } from '@quipstash/core/clock';
 import { getPeriodStart } from '@quipstash/core/quota';
 import { once } from 'es-toolkit';
 
+import type { BackendContext } from '../../backend/src/context';
 import { commitChanges } from '../../backend/src/models/changeSet';
 import { createDevContext } from '../../dev/backend/devContext';
 import { getEmulatorEnvironment } from '../../dev/node/emulators';
@@ -35,4 +36,9 @@ export async function setUsedTagCount(userId: string, used: number): Promise<voi
 export async function grantPro(userId: string, durationMs = 30 * DAY_MS): Promise<void> {
   const proExpiresAt = getBackendContext().clock.now() + durationMs;
   await commitChanges(userId, (changes) => changes.updateUser({ plan: 'pro', proExpiresAt }));
+}
+
+/** A context whose task queue drops every task. */
+export function getContextWithLostTasks(): BackendContext {
+  return { ...getBackendContext(), taskQueue: { enqueueTask: () => Promise.resolve() } };
 }
