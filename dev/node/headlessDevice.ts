@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setMaxListeners } from 'node:events';
 import { mkdtempSync } from 'node:fs';
 import { rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -27,12 +28,15 @@ import { createSession, type Session } from '@/services/session/session';
 import type { Ports } from '../shared/addresses';
 import { callDevTools } from '../shared/devTools';
 import { createEmulatorServer } from '../shared/emulatorServer';
-import { createFakeKeyboardBridge } from '../shared/fakeKeyboardBridge';
+import { fakeKeyboardBridge } from '../shared/fakeKeyboardBridge';
 import { createNetworkError, interceptServer, type Interceptor } from '../shared/interceptServer';
 import { createNodeFileStore } from './nodeFileStore';
 import { createNodeSqlDriver } from './nodeSqlDriver';
 
 const POLL_INTERVAL_MS = 100;
+
+// Every task of a library listens to its close signal, which exceeds Node's default of 10 listeners.
+setMaxListeners(30);
 
 export async function toPickedFile(path: string): Promise<PickedFile> {
   return { uri: path, name: basename(path), sizeBytes: (await stat(path)).size, durationMs: null };
@@ -53,7 +57,6 @@ export class HeadlessDevice {
 
   constructor(private readonly ports: Ports) {
     const { server, app } = createEmulatorServer(ports, getAuth, randomUUID());
-    const files = createNodeFileStore(this.directory);
     this.firebaseApp = app;
     this.platform = {
       server: interceptServer(server, (name, sendRequest) =>
@@ -63,12 +66,12 @@ export class HeadlessDevice {
       ),
       clock: systemClock,
       sql: createNodeSqlDriver(join(this.directory, 'library.db')),
-      files,
+      files: createNodeFileStore(this.directory),
       network: {
         getState: () => this.networkState,
         subscribe: (listener) => this.networkEvents.on('change', listener),
       },
-      keyboardBridge: createFakeKeyboardBridge(files),
+      keyboardBridge: fakeKeyboardBridge,
       createUuid: randomUUID,
       logError: (error) => this.loggedErrors.push(error),
     };

@@ -47,7 +47,7 @@ test(
     device.intercept = createFaultyNetwork(random);
 
     await queuePickedFiles(device.library, { files, origin: 'file', collectionId: null, autoTagCount: 0 });
-    while ((await countUnsentItems(device.library.database)) > 0) {
+    while ((await countUnsentItems(device.library)) > 0) {
       await delay(500 + random.nextInteger(2500));
       await device.restart();
     }

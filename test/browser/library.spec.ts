@@ -46,7 +46,10 @@ test('a failed semantic search leaves the local results in place', async ({ app,
   await app.addCards(OTHER_CAPTIONS);
   await page.route('**/us-central1/search', (route) => route.abort());
 
-  await Promise.all([page.waitForEvent('requestfailed', (request) => request.url().endsWith('/search')), app.searchLibrary('knokced')]);
+  await Promise.all([
+    page.waitForEvent('requestfailed', (request) => request.url().endsWith('/search')),
+    app.searchLibrary('knokced'),
+  ]);
 
   await expect(app.memeTiles).toHaveAccessibleName(/my cat/i);
 });

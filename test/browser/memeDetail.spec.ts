@@ -9,7 +9,9 @@ test.beforeEach(async ({ app }) => {
 });
 
 test('the recognized text is shown', async ({ page }) => {
-  await expect(page.getByRole('group', { name: 'Text in this meme' })).toContainText('This meeting could have been an email');
+  await expect(page.getByRole('group', { name: 'Text in this meme' })).toContainText(
+    'This meeting could have been an email',
+  );
 });
 
 test('tapping an auto tag searches for it', async ({ app, page }) => {
@@ -23,7 +25,10 @@ test('tapping an auto tag searches for it', async ({ app, page }) => {
 });
 
 test('a wrong auto tag can be removed', async ({ app }) => {
-  const label = await app.getButton(/^Search for /).first().innerText();
+  const label = await app
+    .getButton(/^Search for /)
+    .first()
+    .innerText();
 
   await app.getButton('Remove a wrong tag').click();
   await app.getButton(`Remove ${label}`).click();

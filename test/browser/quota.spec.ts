@@ -3,7 +3,8 @@ import { renderCardFiles } from '../support/appDriver';
 import { grantPro, setUsedTagCount } from '../support/backend';
 import { expect, test } from '../support/browserTest';
 
-const listTagStatuses = async (userId) => (await getQueryData(getSyncedCollection(userId, 'memes'))).map((meme) => meme.tagStatus);
+const listTagStatuses = async (userId) =>
+  (await getQueryData(getSyncedCollection(userId, 'memes'))).map((meme) => meme.tagStatus);
 
 async function signInWithUsedCount(app, used) {
   const userId = await app.signIn();
@@ -14,7 +15,10 @@ async function signInWithUsedCount(app, used) {
   return userId;
 }
 
-test('acceptance 8: with 50 of 50 used, an import is skipped and the Upgrade banner shows', async ({ app, page }) => {
+test('acceptance 8: with 50 of 50 used, an import is skipped and the Upgrade banner shows', async ({
+  app,
+  page,
+}) => {
   const userId = await signInWithUsedCount(app, 50);
 
   await app.addCards(['One more than fifty']);
@@ -24,7 +28,10 @@ test('acceptance 8: with 50 of 50 used, an import is skipped and the Upgrade ban
   await expect(app.getButton('Upgrade')).toBeVisible();
 });
 
-test('acceptance 9: on the 1st, "Tag skipped" tags the memes and the counter shows the use', async ({ app, page }) => {
+test('acceptance 9: on the 1st, "Tag skipped" tags the memes and the counter shows the use', async ({
+  app,
+  page,
+}) => {
   const userId = await signInWithUsedCount(app, 50);
   await app.addFiles(await renderCardFiles(['Monday again', 'My cat ignores me']));
   await app.getButton('Save 2 memes').click();
@@ -51,7 +58,9 @@ test('acceptance 10: a Pro user with 200 tags used still gets an import tagged',
 test('a batch larger than the remaining quota says so first', async ({ app }) => {
   await signInWithUsedCount(app, 48);
 
-  await app.addFiles(await renderCardFiles(['Monday again', 'My cat ignores me', 'Pizza is always the answer']));
+  await app.addFiles(
+    await renderCardFiles(['Monday again', 'My cat ignores me', 'Pizza is always the answer']),
+  );
 
   await expect(app.dialog).toContainText('only the newest 2 of these 3 will be tagged');
 });

@@ -8,7 +8,9 @@ const CAPTIONS = ['Monday again', 'My cat ignores me', 'Pizza is always the answ
 
 test.beforeEach(({ app }) => app.signIn());
 
-test('acceptance 4: denied gallery access offers Settings, and 3 items then become 3 memes', async ({ app }) => {
+test('acceptance 4: denied gallery access offers Settings, and 3 items then become 3 memes', async ({
+  app,
+}) => {
   await app.setDevSwitch('Gallery permission', 'Denied');
 
   await app.getButton('Gallery').click();
@@ -31,7 +33,10 @@ test('limited gallery access shows only the selected items and saves the tapped 
   await expect(app.memeTiles).toHaveAccessibleName(/my cat/i);
 });
 
-test('an offline save shows "Waiting for connection", survives a restart and then uploads', async ({ app, page }) => {
+test('an offline save shows "Waiting for connection", survives a restart and then uploads', async ({
+  app,
+  page,
+}) => {
   await app.setDevSwitch('Network', 'Offline');
   await app.addFiles(await renderCardFiles(['Saved on a plane']));
   await expect(app.pendingTiles).toContainText('Waiting for connection');

@@ -21,7 +21,10 @@ test('a wrong code shows an inline error, and Retry accepts the right one', asyn
   await expect(page.getByText('No memes yet')).toBeVisible();
 });
 
-test('an unreachable service shows an inline error, and Retry works once it is back', async ({ app, page }) => {
+test('an unreachable service shows an inline error, and Retry works once it is back', async ({
+  app,
+  page,
+}) => {
   await page.goto('/');
   await app.setDevSwitch('Network', 'Offline');
   await page.getByRole('textbox', { name: 'Email' }).fill(createAddress());

@@ -6,16 +6,12 @@ import { once } from 'es-toolkit';
 
 import type { BackendContext } from '../../backend/src/context';
 import { commitChanges } from '../../backend/src/models/changeSet';
-import { createDevContext } from '../../dev/backend/devContext';
-import { getEmulatorEnvironment } from '../../dev/node/emulators';
+import { connectToEmulators } from '../../dev/node/connectToEmulators';
 import { callDevTools } from '../../dev/shared/devTools';
 import { ports, stateDirectory } from './testSettings';
 
 /** Connects this process's Admin SDK to the test emulators, to arrange state or to call a service directly. */
-export const getBackendContext = once(() => {
-  Object.assign(process.env, getEmulatorEnvironment({ ports, stateDirectory }));
-  return createDevContext();
-});
+export const getBackendContext = once(() => connectToEmulators({ ports, stateDirectory }));
 
 export function createAddress(): string {
   return `${randomUUID().slice(0, 13)}@example.com`;

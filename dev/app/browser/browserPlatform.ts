@@ -9,9 +9,9 @@ import type { Platform } from '@/services/platform/platform';
 import { createDeviceNetworkMonitor } from '../../../frontend/adapters/deviceNetworkMonitor';
 import { createSqliteDriver } from '../../../frontend/adapters/sqliteDriver';
 import { createEmulatorServer } from '../../shared/emulatorServer';
-import { createFakeKeyboardBridge } from '../../shared/fakeKeyboardBridge';
 import { applyDevSwitches } from '../applyDevSwitches';
 import { devPorts } from '../devPorts';
+import { browserKeyboardBridge } from '../share/browserKeyboardBridge';
 import { galleryAccessSwitch } from '../switches';
 import { browserMediaPicker } from './browserMediaPicker';
 import { createIndexedDbFileStore } from './indexedDbFileStore';
@@ -35,7 +35,7 @@ export async function createPlatform(): Promise<Platform> {
     files,
     sql: createSqliteDriver(),
     network: createDeviceNetworkMonitor(),
-    keyboardBridge: createFakeKeyboardBridge(files),
+    keyboardBridge: browserKeyboardBridge,
     mediaPicker: browserMediaPicker,
     // CanvasKit has no system fonts.
     fallbackFontAssets: [NotoColorEmoji_400Regular],

@@ -16,10 +16,10 @@ function getWarning(hasAddress: boolean, unsentCount: number | undefined): strin
 
 export function SignOutDialog({ hasAddress, onClose }: { hasAddress: boolean; onClose(): void }) {
   const { signOut } = useSession();
-  const { database } = useLibrary();
+  const library = useLibrary();
   const unsent = useQuery({
     queryKey: ['saves', 'unsentCount'],
-    queryFn: () => countUnsentItems(database),
+    queryFn: () => countUnsentItems(library),
     gcTime: 0,
   });
   if (unsent.isPending) return null;

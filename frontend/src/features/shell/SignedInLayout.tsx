@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { PurchaseSync } from '@/features/upgrade';
 import { useSessionState } from '@/services/hooks/contexts';
 import { LibraryProvider } from '@/services/hooks/LibraryProvider';
 
@@ -13,6 +14,7 @@ export function SignedInLayout() {
     <StateProvider key={state.library.userId}>
       <LibraryProvider library={state.library}>
         <Stack screenOptions={{ headerShown: false }} />
+        <PurchaseSync />
       </LibraryProvider>
     </StateProvider>
   );

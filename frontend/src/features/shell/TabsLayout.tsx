@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { TabBarHeightContext } from '@/components/Screen';
+import { useTemplateRefresh } from '@/services/hooks/useTemplateRefresh';
 
 const TABS: { name: string; label: string; icon: IconName }[] = [
   { name: 'index', label: 'Library', icon: 'grid-view' },
@@ -49,6 +50,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 export function TabsLayout() {
+  useTemplateRefresh();
   return (
     <TabBarHeightContext value={BAR_HEIGHT + BAR_MARGIN}>
       <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>

@@ -12,6 +12,7 @@ import type { HeadlessPlatform } from '../platform/platform';
 import { createMemeSearch } from '../search/memeSearch';
 import { createShareInbox } from '../share/shareInbox';
 import { createSyncTask } from '../sync/syncTask';
+import { TEMPLATE_DIRECTORY } from '../templates/templateCatalogue';
 import type { LibraryContext, LibraryEvents } from './libraryContext';
 
 /** The running services of the signed-in user. */
@@ -29,7 +30,11 @@ export async function startLibrary(platform: HeadlessPlatform, database: Databas
   await database.runTransaction(rebuildOutdatedTerms);
   await removeOrphanedOutboxFiles(context);
 
-  const mediaCache = createMediaCache(context, [PACK_THUMBS_DIRECTORY, PACK_MEDIA_DIRECTORY]);
+  const mediaCache = createMediaCache(context, [
+    PACK_THUMBS_DIRECTORY,
+    PACK_MEDIA_DIRECTORY,
+    TEMPLATE_DIRECTORY,
+  ]);
   const shareInbox = createShareInbox(context);
   const uploader = createUploader(context);
   const sync = createSyncTask(context);

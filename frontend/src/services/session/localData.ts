@@ -3,6 +3,7 @@ import { migrateDatabase } from '../database/migrations';
 import { getProperty, setProperty } from '../database/properties';
 import { wipeKeyboardData } from '../keyboard/keyboardService';
 import type { HeadlessPlatform } from '../platform/platform';
+import { removeShareAccount } from '../share/shareAccount';
 import { wipeShareInbox } from '../share/shareInbox';
 
 async function openDatabase({ sql }: HeadlessPlatform): Promise<Database> {
@@ -14,6 +15,12 @@ async function openDatabase({ sql }: HeadlessPlatform): Promise<Database> {
     throw error;
   }
   return createDatabase(connection);
+}
+
+/** Removes what the keyboard and the share card show of the user. The next sign-in publishes it again. */
+export async function wipeSharedData(platform: HeadlessPlatform): Promise<void> {
+  await wipeKeyboardData(platform);
+  await removeShareAccount(platform);
 }
 
 /** Closes `database` and removes everything of its user from the device. */

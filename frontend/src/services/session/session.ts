@@ -11,10 +11,9 @@ import { createNanoEvents } from 'nanoevents';
 import { createSerialRunner } from '@/utils/serialRunner';
 
 import { getProperty, setProperty } from '../database/properties';
-import { wipeKeyboardData } from '../keyboard/keyboardService';
 import type { HeadlessPlatform } from '../platform/platform';
 import { startLibrary, type Library } from './library';
-import { openUserDatabase, wipeLocalData, type SignInMethod } from './localData';
+import { openUserDatabase, wipeLocalData, wipeSharedData, type SignInMethod } from './localData';
 
 export type SessionState =
   | { status: 'loading' | 'signedOut' }
@@ -82,7 +81,7 @@ export function createSession(platform: HeadlessPlatform): Session {
     // The response to a merge was lost. The outbox stays for the sign-in with that address.
     library.stopTasks();
     setState({ status: 'signedOut' });
-    await wipeKeyboardData(platform);
+    await wipeSharedData(platform);
     await library.database.close();
     await auth.signOut();
   }
@@ -94,7 +93,7 @@ export function createSession(platform: HeadlessPlatform): Session {
       await openLibrary(userId, { type: 'restored' });
     } else {
       // Firebase drops the stored session of an account that was deleted on another device.
-      await wipeKeyboardData(platform);
+      await wipeSharedData(platform);
       setState({ status: 'signedOut' });
     }
     return getLibrary();
