@@ -2,11 +2,11 @@
 import { getStem, tokenizeText } from './tokenize';
 
 export const EXACT_FACTOR = 100;
-const STEM_FACTOR = 90;
-const PREFIX_FACTOR = 60;
+export const STEM_FACTOR = 90;
+const PREFIX_FACTOR = 50;
 const TYPO_FACTOR = 50;
 const MAX_QUERY_WORD_COUNT = 32;
-const MAX_PREFIX_MATCH_COUNT = 48;
+const MAX_PREFIX_MATCH_COUNT = 128;
 const MIN_TYPO_WORD_LENGTH = 4;
 
 export interface Vocabulary {

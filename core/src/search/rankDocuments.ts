@@ -1,9 +1,14 @@
 // Ported to Kotlin and Swift: a change here needs the same change in both keyboards.
-import { EXACT_FACTOR, type WordMatch } from './matchQuery';
+import { EXACT_FACTOR, STEM_FACTOR, type WordMatch } from './matchQuery';
 import { decodePostings, MAX_TERM_WEIGHT, type Posting } from './postings';
 
-/** Tags, titles and recognized text reach this weight; related words do not. */
-const MIN_EXACT_WEIGHT = 60;
+/** User tags, confident auto tags, titles and recognized text reach this weight; related words do not. */
+export const MIN_EXACT_WEIGHT = 60;
+/** A lighter posting is a weak association, which a prefix or a typo must not reach. */
+const MIN_PARTIAL_MATCH_WEIGHT = 35;
+const STOP_WORD_DIVISOR = 4;
+/** An inexact hit is dropped when the best hit scores more than this many times higher. */
+const MAX_SCORE_RATIO = 5;
 
 export interface SearchHit {
   documentNumber: number;
@@ -34,6 +39,7 @@ function scoreWord({ termMatches }: WordMatch, source: PostingSource): Map<numbe
     const postings = decodePostings(source.getPostingList(termIndex));
     const rarity = getRarity(postings, source.documentCount);
     for (const { documentNumber, weight } of postings) {
+      if (factor < STEM_FACTOR && weight < MIN_PARTIAL_MATCH_WEIGHT) continue;
       const previous = scores.get(documentNumber);
       scores.set(documentNumber, {
         score: Math.max(previous?.score ?? 0, weight * factor * rarity),
@@ -51,7 +57,7 @@ export function rankDocuments(wordMatches: WordMatch[], source: PostingSource): 
   for (const wordMatch of wordMatches) {
     for (const [documentNumber, { score, isExact }] of scoreWord(wordMatch, source)) {
       const total = totals.get(documentNumber) ?? { score: 0, exactCount: 0, isHit: false };
-      total.score += score;
+      total.score += wordMatch.isStopWord ? Math.floor(score / STOP_WORD_DIVISOR) : score;
       total.exactCount += Number(isExact);
       total.isHit ||= hasOnlyStopWords || !wordMatch.isStopWord;
       totals.set(documentNumber, total);
@@ -62,10 +68,13 @@ export function rankDocuments(wordMatches: WordMatch[], source: PostingSource): 
   for (const [documentNumber, { score, exactCount, isHit }] of totals) {
     if (isHit) hits.push({ documentNumber, score, isExact: exactCount === wordMatches.length });
   }
-  return hits.sort(
-    (first, second) =>
-      Number(second.isExact) - Number(first.isExact) ||
-      second.score - first.score ||
-      second.documentNumber - first.documentNumber,
-  );
+  const maxScore = hits.reduce((max, hit) => Math.max(max, hit.score), 0);
+  return hits
+    .filter((hit) => hit.isExact || hit.score * MAX_SCORE_RATIO >= maxScore)
+    .sort(
+      (first, second) =>
+        Number(second.isExact) - Number(first.isExact) ||
+        second.score - first.score ||
+        second.documentNumber - first.documentNumber,
+    );
 }
