@@ -25,7 +25,8 @@ function computeHash(bytes: Buffer): string {
 
 /** Devices cache media by file name, so the name contains the template's id and a hash of the content. */
 function buildMediaObject(templateId: string, { bytes, format }: EncodedImage): MediaObject {
-  const fileName = `${templateId}-${computeHash(bytes).slice(0, 32)}.${format}`;
+  const extension = format === 'jpeg' ? 'jpg' : format;
+  const fileName = `${templateId}-${computeHash(bytes).slice(0, 32)}.${extension}`;
   return { key: `templates/${templateId}/media/${fileName}`, bytes, mime: `image/${format}` };
 }
 
