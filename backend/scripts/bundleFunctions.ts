@@ -7,6 +7,7 @@ import { build } from 'esbuild';
 import backendPackage from '../package.json' with { type: 'json' };
 
 const BACKEND_DIRECTORY = join(import.meta.dirname, '..');
+const TAGGER_DIRECTORY = join(BACKEND_DIRECTORY, 'src/services/tagger');
 
 /**
  * Writes a Firebase project to `outputDirectory`: the functions of `entryPath` with `core` inlined, their
@@ -24,7 +25,7 @@ export async function bundleFunctions(
   await rm(outputDirectory, { recursive: true, force: true });
   await mkdir(outputDirectory, { recursive: true });
   await build({
-    entryPoints: { index: entryPath },
+    entryPoints: { index: entryPath, humanWorker: join(TAGGER_DIRECTORY, 'vision/subjects/humanWorker.js') },
     outdir: join(outputDirectory, 'functions'),
     bundle: true,
     // Dynamic imports become separate chunks, so a function loads only the packages that it uses.
@@ -47,6 +48,7 @@ export async function bundleFunctions(
     firestore: { rules: 'firestore.rules', indexes: 'firestore.indexes.json' },
     ...extraConfig,
   });
+  await cp(join(TAGGER_DIRECTORY, 'data'), join(outputDirectory, 'functions/data'), { recursive: true });
   await cp(join(BACKEND_DIRECTORY, '../.npmrc'), join(outputDirectory, 'functions/.npmrc'));
   for (const fileName of ['firestore.rules', 'firestore.indexes.json']) {
     await cp(join(BACKEND_DIRECTORY, fileName), join(outputDirectory, fileName));
