@@ -1,16 +1,13 @@
-import { getInputArguments, runFfmpeg } from '../../media/ffmpeg';
-import { recognizeText } from '../recognizeText';
 import type { PictureEvidence, PictureInput } from './evidence';
+import { recognizeFormat } from './formats/recognizeFormat';
+import { extractFrames, sampleEvenly } from './frames';
+import { readText } from './text/readText';
 
 export type { PictureEvidence };
 
-async function getStillPath({ path, mediaType }: PictureInput): Promise<string> {
-  if (mediaType !== 'video') return path;
-  await runFfmpeg([...getInputArguments(path), '-frames:v', '1', `${path}.png`]);
-  return `${path}.png`;
-}
-
 export async function analyzePicture(input: PictureInput): Promise<PictureEvidence> {
-  const text = await recognizeText(await getStillPath(input));
-  return { text, format: null, objects: [], expressions: [], actions: [] };
+  const frames = await extractFrames(input);
+  const text = await readText(sampleEvenly(frames, 4));
+  const format = await recognizeFormat(sampleEvenly(frames, 2));
+  return { text, format, objects: [], expressions: [], actions: [] };
 }
