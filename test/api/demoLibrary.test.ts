@@ -69,7 +69,7 @@ test('the newest meme is tagged smug without containing that word', async () => 
   const [meme] = await device.listMemes();
 
   expect(getTagLabels(meme, 'mood')).toContain('smug');
-  expect(meme.extractedText).not.toMatch(/smug/i);
+  expect(meme.text).not.toMatch(/smug/i);
 });
 
 test('a repeated seed does not restore a deleted meme', async () => {

@@ -38,6 +38,7 @@ test('a byte order mark is ignored', async () => {
 
 test.each([
   ['a missing name', { name: undefined }, /^Entry 1 \("cat"\): name: .*expected string/],
+  ['a NUL in a name', { name: 'Cat\0' }, /name: Expected text without control characters/],
   ['a missing id', { id: undefined }, /^Entry 1: id: .*expected string/],
   ['an id with a slash', { id: 'a/b' }, /^Entry 1 \("a\/b"\): id: Expected 1 to 64/],
   ['a file in the parent directory', { file: '../cat.jpg' }, /file: Expected a relative path inside/],

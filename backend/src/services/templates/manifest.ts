@@ -31,7 +31,12 @@ const boxSchema = templateBoxSchema
   .transform(clipBox)
   .refine(({ w, h }) => w > 0 && h > 0, 'The box covers no part of the picture');
 
-const textSchema = z.string().overwrite(normalizeWhitespace).min(1).max(MAX_TEXT_LENGTH);
+const textSchema = z
+  .string()
+  .overwrite(normalizeWhitespace)
+  .min(1)
+  .max(MAX_TEXT_LENGTH)
+  .regex(/^\P{Cc}*$/u, 'Expected text without control characters');
 
 const entrySchema = z.object({
   id: z
