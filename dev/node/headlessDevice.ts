@@ -141,15 +141,21 @@ export class HeadlessDevice {
     }
   }
 
-  /** Simulates a killed and reopened app: running tasks stop, and only stored data survives. */
-  async restart(): Promise<void> {
-    await this.stopLibrary();
+  /** Simulates a killed app: running tasks stop, and only stored data survives. */
+  async quit(): Promise<void> {
+    if (this.session.getState().status !== 'signedIn') return;
+    this.library.stopTasks();
+    await this.library.database.close();
     this.session = createSession(this.platform);
+  }
+
+  async restart(): Promise<void> {
+    await this.quit();
     await this.session.restoreSession();
   }
 
   async dispose(): Promise<void> {
-    await this.stopLibrary();
+    await this.quit();
     await deleteApp(this.firebaseApp);
     await rm(this.directory, { recursive: true, force: true, maxRetries: 5 });
   }
@@ -163,11 +169,5 @@ export class HeadlessDevice {
     );
     const areJobsFinished = jobs.every((job) => job.status === 'failed' || job.status === 'uploading');
     return areSavesFinished && areJobsFinished && (await countMemesWithStatus(database, 'tagging')) === 0;
-  }
-
-  private async stopLibrary(): Promise<void> {
-    if (this.session.getState().status !== 'signedIn') return;
-    this.library.stopTasks();
-    await this.library.database.close();
   }
 }
