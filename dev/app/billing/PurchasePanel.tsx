@@ -9,24 +9,46 @@ import type { FakePurchaseState } from '../../shared/fakeStoreCommands';
 import { devPorts } from '../devPorts';
 import { useDevSwitch } from '../devSwitch';
 import { SwitchPanel } from '../drawer/SwitchPanel';
-import { purchaseOutcomeSwitch, purchaseTokenSwitch } from './fakeBilling';
+import { purchaseOutcomeSwitch, purchaseTokenSwitch, unsyncedTokenSwitch } from './fakeBilling';
 
-function SubscriptionPanel({ purchaseToken }: { purchaseToken: string }) {
-  const change = useMutation({
-    mutationFn: (state: FakePurchaseState) =>
-      callDevTools(devPorts, 'setFakePurchaseState', purchaseToken, state),
-    onSuccess: () => purchaseTokenSwitch.setValue(purchaseToken),
-  });
+const STATE_ACTIONS: { label: string; state: FakePurchaseState }[] = [
+  { label: 'Approve payment', state: 'renewing' },
+  { label: 'Stop renewing', state: 'cancelled' },
+  { label: 'Refund', state: 'refunded' },
+];
+
+/** Returns the note that the panel shows. */
+async function createOutsidePurchase(): Promise<string> {
+  unsyncedTokenSwitch.setValue(await callDevTools(devPorts, 'createFakePurchase', null, 'renewing'));
+  return 'Subscribed. Restore purchase will find it.';
+}
+
+/** Returns the note that the panel shows. */
+async function setPurchaseState(purchaseToken: string, state: FakePurchaseState): Promise<string> {
+  await callDevTools(devPorts, 'setFakePurchaseState', purchaseToken, state);
+  purchaseTokenSwitch.setValue(purchaseToken);
+  return `Now ${state}. Move the clock and run the sweep to make the server check it.`;
+}
+
+function SubscriptionPanel() {
+  const purchaseToken = useDevSwitch(purchaseTokenSwitch);
+  const command = useMutation({ mutationFn: (runCommand: () => Promise<string>) => runCommand() });
   return (
     <Section title="Store subscription">
       <ChipWrap>
-        <ChoiceChip label="Approve payment" onPress={() => change.mutate('renewing')} />
-        <ChoiceChip label="Stop renewing" onPress={() => change.mutate('cancelled')} />
-        <ChoiceChip label="Refund" onPress={() => change.mutate('refunded')} />
+        <ChoiceChip label="Subscribe outside the app" onPress={() => command.mutate(createOutsidePurchase)} />
+        {purchaseToken !== null &&
+          STATE_ACTIONS.map(({ label, state }) => (
+            <ChoiceChip
+              key={state}
+              label={label}
+              onPress={() => command.mutate(() => setPurchaseState(purchaseToken, state))}
+            />
+          ))}
       </ChipWrap>
-      {change.isSuccess && (
+      {command.isSuccess && (
         <AppText variant="small" tone="quiet">
-          Now {change.variables}. Move the clock and run the sweep to make the server check it.
+          {command.data}
         </AppText>
       )}
     </Section>
@@ -34,7 +56,6 @@ function SubscriptionPanel({ purchaseToken }: { purchaseToken: string }) {
 }
 
 export function PurchasePanel() {
-  const purchaseToken = useDevSwitch(purchaseTokenSwitch);
   return (
     <>
       <SwitchPanel
@@ -48,7 +69,7 @@ export function PurchasePanel() {
           unavailable: 'Not on sale',
         }}
       />
-      {purchaseToken !== null && <SubscriptionPanel purchaseToken={purchaseToken} />}
+      <SubscriptionPanel />
     </>
   );
 }

@@ -12,6 +12,8 @@ export const purchaseOutcomeSwitch = createDevSwitch<BillingResult['status'] | '
 );
 /** The latest purchase of the device's store account. Setting it notifies the app, as a store event does. */
 export const purchaseTokenSwitch = createDevSwitch<string | null>('purchaseToken', null);
+/** A purchase of the store account that the device learns of only through a restore. */
+export const unsyncedTokenSwitch = createDevSwitch<string | null>('unsyncedPurchaseToken', null);
 
 async function listTransactions(): Promise<StoreTransaction[]> {
   const purchaseToken = purchaseTokenSwitch.getValue();
@@ -19,7 +21,7 @@ async function listTransactions(): Promise<StoreTransaction[]> {
   return [{ id: purchaseToken, purchaseToken, finishTransaction: async () => {} }];
 }
 
-async function purchase(billingAccountId: string): Promise<BillingResult> {
+async function purchasePro(billingAccountId: string): Promise<BillingResult> {
   const status = purchaseOutcomeSwitch.getValue();
   if (status === 'cancelled') return { status };
   if (status === 'error' || status === 'unavailable')
@@ -29,14 +31,20 @@ async function purchase(billingAccountId: string): Promise<BillingResult> {
   return status === 'pending' ? { status } : { status, transactions: await listTransactions() };
 }
 
+async function restorePro(): Promise<BillingResult> {
+  purchaseTokenSwitch.setValue(unsyncedTokenSwitch.getValue() ?? purchaseTokenSwitch.getValue());
+  unsyncedTokenSwitch.setValue(null);
+  return { status: 'active', transactions: await listTransactions() };
+}
+
 export function createFakeBilling(): Billing {
   return {
     platform: 'ios',
     legalLinks: { termsUrl: 'https://example.com/terms', privacyPolicyUrl: 'https://example.com/privacy' },
     getProduct: async () =>
       purchaseOutcomeSwitch.getValue() === 'unavailable' ? null : { displayPrice: '$2.99', period: 'month' },
-    purchase,
-    restore: async () => ({ status: 'active', transactions: await listTransactions() }),
+    purchase: purchasePro,
+    restore: restorePro,
     listTransactions,
     subscribe: purchaseTokenSwitch.subscribe,
     openSubscriptionSettings: () =>

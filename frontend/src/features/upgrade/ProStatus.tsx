@@ -3,7 +3,8 @@ import { format } from 'date-fns/format';
 import { router } from 'expo-router';
 
 import { ActionButton } from '@/components/ActionButton';
-import { Banner } from '@/components/Banner';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Section';
 import { EmptyView } from '@/components/StatusView';
 import { usePlatform } from '@/services/hooks/contexts';
 import { useUser } from '@/services/hooks/libraryQueries';
@@ -19,12 +20,15 @@ export function ProStatus() {
   return (
     <EmptyView icon="verified" title="You have Pro" message={`Auto-tagging is unlimited.${periodNote}`}>
       {user?.email === null && user.phoneNumber === null && (
-        <Banner
-          icon="mail"
-          message="Without an email, you lose Pro if you sign out or change phones."
-          action={{ label: 'Add email', onPress: () => router.push('/add-email') }}
-          className="mb-2"
-        />
+        <Card className="mb-2 gap-2 p-4">
+          <AppText variant="small">Without an email, you lose Pro if you sign out or change phones.</AppText>
+          <ActionButton
+            variant="outlined"
+            icon="mail"
+            label="Add an email"
+            onPress={() => router.push('/add-email')}
+          />
+        </Card>
       )}
       <ActionButton label="Done" onPress={goBack} />
       <ActionButton variant="outlined" label="Manage subscription" onPress={opening.mutate} />

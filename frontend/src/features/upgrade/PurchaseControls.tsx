@@ -50,7 +50,9 @@ export function PurchaseControls() {
           className=""
         />
       )}
-      <ErrorText message={flow.error ? describeError(flow.error) : undefined} />
+      <View className="items-center">
+        <ErrorText message={flow.error ? describeError(flow.error) : undefined} />
+      </View>
       <ActionButton
         label="Subscribe"
         isBusy={runningFlow === 'purchase'}
