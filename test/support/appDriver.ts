@@ -58,7 +58,7 @@ export class AppDriver {
   async signIn(address = createAddress()): Promise<string> {
     await this.page.goto('/');
     await this.submitAddressAndCode(address);
-    await expect(this.page.getByText('No memes yet').or(this.memeTiles).or(this.pendingTiles).first()).toBeVisible();
+    await this.page.getByText('No memes yet').or(this.memeTiles).or(this.pendingTiles).first().waitFor();
     getBackendContext();
     return (await findUserIdByAddress(address)) ?? '';
   }
