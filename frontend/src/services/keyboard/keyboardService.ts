@@ -1,75 +1,66 @@
-import { buildPack } from '@quipstash/core/keyboard/buildPack';
-import { getMediaFileName } from '@quipstash/core/mediaKeys';
-import type { Meme } from '@quipstash/core/models/meme';
-import { debounce } from 'es-toolkit';
+import { revokeKeyboardTokenEndpoint } from '@quipstash/core/api/keyboard';
+import { throttle, withTimeout } from 'es-toolkit';
 
-import { getJsonRows, JSON_VALUES } from '../database/database';
-import { listCollections } from '../database/entityRows';
-import { countMemes, MEME_JSON_COLUMN } from '../database/memeReads';
+import { getProperty } from '../database/properties';
 import type { MediaCache } from '../media/mediaCache';
 import type { HeadlessPlatform } from '../platform/platform';
-import { assertLibraryIsOpen, type LibraryContext } from '../session/libraryContext';
+import type { LibraryContext } from '../session/libraryContext';
 import { createRetryingTask, type RetryingTask } from '../session/retryingTask';
-import { PACK_INDEX_PATH, PACK_MEDIA_DIRECTORY, PACK_THUMBS_DIRECTORY } from './packPaths';
+import { readKeyboardAccess, refreshKeyboardAccess } from './keyboardAccess';
+import { PackDownloader } from './packDownloader';
+import { KEYBOARD_DIRECTORY, PACK_DIRECTORY } from './packPaths';
+import { publishPack, type PackContent } from './publishPack';
 
-const NEWEST_MEME_COUNT = 500;
-const PUBLISH_DEBOUNCE_MS = 500;
+const PUBLISH_INTERVAL_MS = 1000;
+const REVOCATION_TIMEOUT_MS = 3000;
 
-async function syncDirectory(
-  { platform }: LibraryContext,
-  mediaCache: MediaCache,
-  directory: string,
-  keys: string[],
-): Promise<void> {
-  const orphanedNames = new Set(await platform.files.listNames(directory));
-  const missingKeys = keys.filter((key) => !orphanedNames.delete(getMediaFileName(key)));
-  for (const name of orphanedNames) await platform.files.removePath(`${directory}/${name}`);
-  await Promise.all(
-    missingKeys.map((key) => mediaCache.downloadMedia(key, `${directory}/${getMediaFileName(key)}`)),
-  );
-}
-
-async function publishPack(context: LibraryContext, mediaCache: MediaCache): Promise<void> {
-  const { database, platform, userId } = context;
-  const collections = await listCollections(database, userId);
-  const memes = await getJsonRows<Meme>(
-    database,
-    `SELECT ${MEME_JSON_COLUMN} FROM memes WHERE document_number IN (
-       SELECT * FROM (SELECT document_number FROM memes WHERE NOT is_deleted ORDER BY document_number DESC LIMIT ?)
-       UNION SELECT document_number FROM collection_items WHERE collection_id IN ${JSON_VALUES}
-     ) ORDER BY document_number DESC`,
-    NEWEST_MEME_COUNT,
-    JSON.stringify(collections.map((collection) => collection.id)),
-  );
-  const pack = buildPack(memes, collections, (await countMemes(database)) > memes.length);
-  await syncDirectory(
-    context,
-    mediaCache,
-    PACK_THUMBS_DIRECTORY,
-    memes.map((meme) => meme.thumbKey),
-  );
-  await syncDirectory(
-    context,
-    mediaCache,
-    PACK_MEDIA_DIRECTORY,
-    memes.map((meme) => meme.sendKey),
-  );
-  assertLibraryIsOpen(context);
-  await platform.files.writeFile(`${PACK_INDEX_PATH}.partial`, JSON.stringify(pack));
-  await platform.files.moveFile(`${PACK_INDEX_PATH}.partial`, PACK_INDEX_PATH);
+/** `runNow` resolves when the index is published, which needs no network. */
+export interface KeyboardService extends RetryingTask {
+  /** Fetches the token and the files of the published index. It starts by itself after each publication. */
+  downloads: RetryingTask;
 }
 
 /** Publishes the keyboard pack after changes to the library. */
-export function createKeyboardService(context: LibraryContext, mediaCache: MediaCache): RetryingTask {
-  const task = createRetryingTask(context, () => publishPack(context, mediaCache));
-  const requestDebouncedRun = debounce(task.requestRun, PUBLISH_DEBOUNCE_MS, { signal: context.closeSignal });
-  context.events.on('change', (topic) => {
-    if (topic === 'memes') requestDebouncedRun();
+export function createKeyboardService(context: LibraryContext, mediaCache: MediaCache): KeyboardService {
+  const { database, events, platform, closeSignal } = context;
+  let publishedContent: PackContent | null = null;
+  let isAccessRefreshed = false;
+  const downloader = new PackDownloader(context, mediaCache, () => publishedContent);
+
+  async function refreshAccessOnce(): Promise<void> {
+    if (isAccessRefreshed || !publishedContent || !platform.network.getState().isOnline) return;
+    await refreshKeyboardAccess(context);
+    isAccessRefreshed = true;
+  }
+
+  const downloads = createRetryingTask(context, () =>
+    refreshAccessOnce().finally(() => downloader.downloadFiles()),
+  );
+  const publisher = createRetryingTask(context, async () => {
+    // Until the first sync the keyboard shows its setup prompt, not an empty library.
+    if ((await getProperty(database, 'user')) === null) return;
+    const content = await publishPack(context, publishedContent);
+    if (content === publishedContent) return;
+    publishedContent = content;
+    events.emit('change', 'keyboard');
+    downloads.requestRun();
   });
-  return task;
+
+  // The first change is published at once, because the user may switch to a chat, which suspends the app.
+  const requestPublication = throttle(publisher.requestRun, PUBLISH_INTERVAL_MS, { signal: closeSignal });
+  events.on('change', (topic) => {
+    if (topic === 'memes' || (topic === 'user' && !publishedContent)) requestPublication();
+  });
+  return { ...publisher, downloads };
 }
 
-/** Removes everything that the keyboard holds. Runs before the Firebase sign-out, and never rejects for lack of a connection. */
-export async function wipeKeyboardData({ files }: HeadlessPlatform): Promise<void> {
-  await files.removePath('shared/pack');
+/** Removes everything that the keyboard holds and revokes its token. Never rejects for lack of a connection. */
+export async function wipeKeyboardData({ files, server, logError }: HeadlessPlatform): Promise<void> {
+  const access = await readKeyboardAccess(files);
+  await files.removePath(PACK_DIRECTORY);
+  await files.removePath(KEYBOARD_DIRECTORY);
+  if (!access) return;
+  // If the request fails, the token is still unusable: its only copy has just been deleted.
+  const revokeToken = () => server.api.call(revokeKeyboardTokenEndpoint, { token: access.token });
+  await withTimeout(revokeToken, REVOCATION_TIMEOUT_MS).catch(logError);
 }
