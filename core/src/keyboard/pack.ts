@@ -3,7 +3,7 @@ import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 
 import { matchQuery } from '../search/matchQuery';
-import { rankDocuments } from '../search/rankDocuments';
+import { rankDocuments, type SearchHit } from '../search/rankDocuments';
 
 export const PACK_VERSION = 1;
 
@@ -73,10 +73,13 @@ function getPostingList(pack: Pack, termIndex: number): string {
   return MALFORMED_POSTING.test(postingList) ? '' : postingList;
 }
 
-export function searchPack(pack: Pack, query: string): PackMeme[] {
-  const hits = rankDocuments(matchQuery(pack, query), {
+export function rankPack(pack: Pack, query: string): SearchHit[] {
+  return rankDocuments(matchQuery(pack, query), {
     documentCount: pack.memes.length,
     getPostingList: (termIndex) => getPostingList(pack, termIndex),
   });
-  return hits.flatMap((hit) => pack.memes[hit.documentNumber] ?? []);
+}
+
+export function searchPack(pack: Pack, query: string): PackMeme[] {
+  return rankPack(pack, query).flatMap((hit) => pack.memes[hit.documentNumber] ?? []);
 }

@@ -3,8 +3,8 @@ import type { Collection } from '@quipstash/core/models/collection';
 import { JSON_VALUES, type SqlExecutor } from '../database/database';
 
 const NEWEST_MEME_COUNT = 500;
-/** The thumbnails and index of this many memes can fill the pack's 1 GB by themselves. */
-const MAX_MEME_COUNT = 10_000;
+/** About 1 GB of typical memes. Loading a larger index would exceed the iOS keyboard's memory budget. */
+const MAX_MEME_COUNT = 5000;
 /** A meme that awaits the duplicate question is not in the library yet. */
 const IS_ELIGIBLE = 'NOT is_deleted AND duplicate_of_id IS NULL';
 
