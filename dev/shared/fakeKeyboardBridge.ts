@@ -1,4 +1,3 @@
-import type { FileStore } from '@/services/platform/fileStore';
 import type { KeyboardBridge } from '@/services/platform/keyboardBridge';
 
 /** An Android phone whose keyboard is on, for devices without screens. */
@@ -8,7 +7,3 @@ export const fakeKeyboardBridge: KeyboardBridge = {
   openKeyboardSettings: () => Promise.resolve(),
   showKeyboardPicker: () => Promise.resolve(),
 };
-
-export function createFakeKeyboardBridge(_files: FileStore): KeyboardBridge {
-  return fakeKeyboardBridge;
-}

@@ -1,16 +1,32 @@
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Card } from '@/components/Section';
 
-const RESULT_TILES = [
-  { icon: 'sentiment-satisfied-alt', tone: 'white', className: 'bg-fill' },
-  { icon: 'pets', tone: 'violet', className: 'bg-card' },
-  { icon: 'emoji-food-beverage', tone: 'accent', className: 'bg-card' },
-  { icon: 'emoji-events', tone: 'violet', className: 'bg-card' },
+const SAMPLE_MEMES = [
+  { icon: 'sentiment-satisfied-alt', caption: 'TOLD YOU SO' },
+  { icon: 'pets', caption: 'OBVIOUSLY' },
+  { icon: 'emoji-food-beverage', caption: '*SIPS TEA*' },
+  { icon: 'emoji-events', caption: 'CALLED IT' },
 ] as const;
+const [SENT_MEME] = SAMPLE_MEMES;
 const KEY_LABELS = [...'qwertyuiop'];
+
+function MemePicture({ meme, className }: { meme: (typeof SAMPLE_MEMES)[number]; className: string }) {
+  const isSent = meme === SENT_MEME;
+  return (
+    <View className={`h-16 items-center justify-center ${isSent ? 'bg-fill' : 'bg-card'} ${className}`}>
+      <Icon name={meme.icon} tone={isSent ? 'white' : 'violet'} size={32} />
+      <Text
+        allowFontScaling={false}
+        className={`font-strong text-[9px] leading-4 ${isSent ? 'text-white' : 'text-content'}`}
+      >
+        {meme.caption}
+      </Text>
+    </View>
+  );
+}
 
 /** A chat with the top of the keyboard below it. Its text is part of the picture and does not scale. */
 export function KeyboardIllustration() {
@@ -23,9 +39,7 @@ export function KeyboardIllustration() {
               fine, you win
             </AppText>
           </View>
-          <View className="mt-3 size-14 items-center justify-center rounded-2xl rounded-br-md bg-fill">
-            <Icon name={RESULT_TILES[0].icon} tone="white" size={36} />
-          </View>
+          <MemePicture meme={SENT_MEME} className="mt-2 w-20 rounded-2xl rounded-br-md" />
         </View>
         <View className="gap-2 border-t border-line bg-raised p-2.5">
           <View className="h-8 flex-row items-center rounded-full border border-line bg-card px-2.5">
@@ -36,10 +50,8 @@ export function KeyboardIllustration() {
             <View className="h-4 w-0.5 bg-accent" />
           </View>
           <View className="flex-row gap-1.5">
-            {RESULT_TILES.map(({ icon, tone, className }) => (
-              <View key={icon} className={`h-14 flex-1 items-center justify-center rounded-xl ${className}`}>
-                <Icon name={icon} tone={tone} size={32} />
-              </View>
+            {SAMPLE_MEMES.map((meme) => (
+              <MemePicture key={meme.icon} meme={meme} className="flex-1 rounded-xl" />
             ))}
           </View>
           <View className="flex-row gap-1">

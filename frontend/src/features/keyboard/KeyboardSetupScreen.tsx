@@ -1,5 +1,5 @@
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
@@ -13,6 +13,9 @@ import { KeyboardIllustration } from './KeyboardIllustration';
 import { SetupSteps } from './SetupSteps';
 import { StatusCard } from './StatusCard';
 import { useSetupStatus } from './useSetupStatus';
+
+/** In a shorter window the illustration would push the first step's button out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 760;
 
 function PracticeField() {
   const { control } = useForm({ defaultValues: { text: '' } });
@@ -35,12 +38,13 @@ function PracticeField() {
 export function KeyboardSetupScreen() {
   const statusQuery = useSetupStatus();
   const status = statusQuery.data;
+  const { height } = useWindowDimensions();
   return (
     <Screen>
       <StackHeader title="Keyboard setup" />
       {status ? (
         <ScrollContent>
-          <KeyboardIllustration />
+          {height >= MIN_ILLUSTRATED_HEIGHT && <KeyboardIllustration />}
           <StatusCard status={status} />
           <Section title="Set it up">
             <SetupSteps status={status} />

@@ -14,7 +14,7 @@ import { describePack, STATUS_LABELS, type SetupStatus } from './setupStatus';
 
 const CHECK_HINT = 'Try the keyboard below to check.';
 const KEYBOARD_DESCRIPTIONS: Record<KeyboardStatus, string> = {
-  on: 'Ready in any chat',
+  on: 'It’s one of your keyboards.',
   off: 'Follow the steps below.',
   unknown: CHECK_HINT,
 };

@@ -32,8 +32,7 @@ export function UnclaimedSharesSheet({ shares, onClose }: { shares: SavedShare[]
   return (
     <BottomSheet title="Add to your library?" onClose={onClose}>
       <AppText tone="quiet">
-        This was shared to Quipstash on this phone while you were signed out. Nothing is uploaded until you
-        add it.
+        Shared to Quipstash on this phone while you were signed out. Nothing is uploaded until you add it.
       </AppText>
       <Card className="py-1">
         {shares.map((share) => (

@@ -28,4 +28,5 @@ export async function refreshLibrary(library: Library): Promise<void> {
     await library.sync.runNow();
   }
   await library.flushPendingWork();
+  await library.keyboard.downloads.runNow();
 }
