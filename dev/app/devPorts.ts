@@ -1,8 +1,6 @@
-import Constants from 'expo-constants';
-import { Platform } from 'react-native';
+// On a phone this sets `window.location` to the bundler's address.
+import '@expo/metro-runtime';
 
 import { getPorts } from '../shared/addresses';
 
-const appPort = Platform.OS === 'web' ? window.location.port : Constants.expoConfig?.hostUri?.split(':')[1];
-
-export const devPorts = getPorts(Number(appPort));
+export const devPorts = getPorts(Number(window.location.port));
