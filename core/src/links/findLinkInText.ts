@@ -30,7 +30,8 @@ export function findLinkInText(text: string): string | null {
     links.find(({ url, hasScheme }) => hasScheme && identifyLink(url)) ??
     links.find(({ hasScheme }) => hasScheme) ??
     links[0];
-  return link?.url ?? null;
+  // Phone keyboards capitalize the first letter.
+  return link?.url.replace(/^https?/i, (scheme) => scheme.toLowerCase()) ?? null;
 }
 
 export const pastedLinkSchema = z

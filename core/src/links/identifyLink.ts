@@ -71,7 +71,8 @@ const PATTERNS_BY_PLATFORM = {
   facebook: {
     host: /(^|\.)(facebook\.com|fb\.com|fb\.watch)$/,
     posts: [
-      /^[^/]+\/reel\/(?<id>\d+)/,
+      /^[^/]+\/(?:reel|share\/[prv])\/(?<id>\w+)/,
+      /^fb\.watch\/(?<id>[\w-]+)/,
       /^[^/]+\/[^?]+\/(?:posts|videos|photos|permalink)\/(?:[^/?]+\/)?(?<id>\w+)/,
       /^[^/]+\/(?:photo|watch|story|permalink|video)(?:\.php|\/)?\?(?:.*&)?(?:fbid|story_fbid|v)=(?<id>\w+)/,
     ],

@@ -5,7 +5,7 @@ const BLOCK_SIDE = 4;
 /** Grey levels that compression may add to a pixel. */
 const NOISE_LEVEL = 6;
 /** The highest mean difference, in grey levels beyond noise, that any block of a copy may have. */
-const MAX_BLOCK_DIFFERENCE = 4;
+const MAX_BLOCK_DIFFERENCE = 0.5;
 const MAX_ASPECT_RATIO_CHANGE = 0.03;
 /** Re-encoding pads the audio or drops a frame. */
 const MAX_DURATION_DIFFERENCE_MS = 300;
@@ -30,7 +30,8 @@ function measureBlockDifference(first: Uint8Array, second: Uint8Array, left: num
   for (let y = top; y < top + BLOCK_SIDE; y++) {
     for (let x = left; x < left + BLOCK_SIDE; x++) {
       const offset = y * FRAME_SIDE + x;
-      const difference = Math.max(
+      // The Birchfield-Tomasi dissimilarity, which is insensitive to resampling.
+      const difference = Math.min(
         measurePixelDifference(first[offset] ?? 0, second, x, y),
         measurePixelDifference(second[offset] ?? 0, first, x, y),
       );

@@ -11,12 +11,15 @@ import { computePerceptualHash, getHashKeys, HASH_INPUT_SIDE } from './perceptua
 /** Mid-grey keeps both black and white drawings on a transparent background visible. */
 const BACKGROUND_COLOR = '#808080';
 const MIN_CONTRAST = 1;
+/** JPEG and video codecs preserve luma. The result of `greyscale()` also depends on their subsampled chroma. */
+const LUMA_WEIGHTS: [number, number, number] = [0.299, 0.587, 0.114];
 
 function renderGreySquare(frame: SampledFrame, side: number): Promise<Buffer> {
   return openFrame(frame)
     .flatten({ background: BACKGROUND_COLOR })
-    .greyscale()
     .resize(side, side, { fit: 'fill' })
+    .recomb([LUMA_WEIGHTS, LUMA_WEIGHTS, LUMA_WEIGHTS])
+    .extractChannel(0)
     .raw()
     .toBuffer();
 }

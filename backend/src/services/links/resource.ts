@@ -18,9 +18,10 @@ export interface Resource {
 /** Resolves for every HTTP status. Rejects with a `RefusalError` for a network failure or an exceeded cap. */
 export type FetchResource = (url: string, headers?: Record<string, string>) => Promise<Resource>;
 
-export function isBlocked({ url, statusCode, headers }: Resource): boolean {
+export function isBlocked({ url, redirectUrls, statusCode, headers }: Resource): boolean {
   const isChallenge = headers['cf-mitigated'] !== undefined;
-  return BLOCKED_STATUS_CODES.includes(statusCode) || isChallenge || LOGIN_PATH_PATTERN.test(url.pathname);
+  const isLoginRedirect = redirectUrls.length > 0 && LOGIN_PATH_PATTERN.test(url.pathname);
+  return BLOCKED_STATUS_CODES.includes(statusCode) || isChallenge || isLoginRedirect;
 }
 
 /** Returns `resource`, or throws a `NoMediaError` for an error status or a redirect to a login page. */

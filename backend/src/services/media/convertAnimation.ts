@@ -12,7 +12,7 @@ import { getInputArguments, runFfmpeg, throwFfmpegRefusal, toArguments } from '.
 import { describeMediaFile } from './mediaFile';
 import { assertAnimationLimits, throwDamagedRefusal } from './mediaRefusals';
 import { openImage, readImageHeader } from './openImage';
-import { probeMedia } from './probeMedia';
+import { probeLastFrameDuration, probeMedia } from './probeMedia';
 import { sampleGifFrames } from './sampleFrames';
 import { createSendCopy } from './sendCopy';
 
@@ -21,6 +21,7 @@ const GIF_OPTIONS = { effort: 1, interFrameMaxError: 4 };
 /** Browsers and phones show a frame whose delay is below the minimum for the default delay. */
 const MIN_DELAY_MS = 20;
 const DEFAULT_DELAY_MS = 100;
+const DELAY_UNIT_MS = 10;
 
 /** Counts the frames of a GIF or WebP. Throws a `RefusalError` for an animation over the limits. */
 async function countFrames(bytes: Buffer): Promise<number> {
@@ -43,6 +44,7 @@ async function encodeGifWithFfmpeg(bytes: Buffer, directory: string): Promise<Bu
 
   const hasAlphaStream = alpha?.width === color.width && alpha.height === color.height;
   const source = hasAlphaStream ? `[0:${color.index}][0:${alpha.index}]alphamerge` : `[0:${color.index}]null`;
+  const lastDelayMs = 1000 * (await probeLastFrameDuration(inputPath, color.index));
   // With a single pass, ffmpeg would hold every frame in memory until the palette is complete.
   await runFfmpeg([
     ...getInputArguments(inputPath),
@@ -54,6 +56,9 @@ async function encodeGifWithFfmpeg(bytes: Buffer, directory: string): Promise<Bu
     ...getInputArguments(palettePath),
     ...toArguments({
       filter_complex: `${source}[frames];[frames][1:v]paletteuse=dither=bayer:bayer_scale=4`,
+      // By default ffmpeg rounds delays to an average frame rate and gives the last frame its predecessor's.
+      enc_time_base: MIN_DELAY_MS / 1000,
+      final_delay: Math.round(Math.max(MIN_DELAY_MS, lastDelayMs) / DELAY_UNIT_MS),
     }),
     outputPath,
   ]).catch(throwFfmpegRefusal);

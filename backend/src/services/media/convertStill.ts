@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 
 import type { Metadata, Sharp } from 'sharp';
 
-import { attachIccProfile, stripJpegMetadata } from './containers/jpeg';
+import { appendEndMarker, attachIccProfile, stripJpegMetadata } from './containers/jpeg';
 import { stripPngMetadata } from './containers/png';
 import type { ConvertedMedia } from './convertedMedia';
 import { decodeHeic } from './decodeHeic';
@@ -39,11 +39,18 @@ function canKeepPixels({ orientation = 1, space, depth }: Metadata): boolean {
   return orientation === 1 && depth === 'uchar' && space !== 'cmyk';
 }
 
+async function convertJpeg(bytes: Buffer, header: Metadata): Promise<EncodedImage> {
+  const strippedBytes = stripJpegMetadata(bytes);
+  if (strippedBytes && canKeepPixels(header)) return { bytes: strippedBytes, extension: 'jpg' };
+  // Some cameras omit the end marker. With one appended, only a decoder warning reveals a truncated file.
+  const image = strippedBytes ? openImage(bytes) : openImage(appendEndMarker(bytes), { failOn: 'warning' });
+  return encodeImage(image.autoOrient(), 'jpg');
+}
+
 async function convertToChatFormat(bytes: Buffer, header: Metadata): Promise<EncodedImage> {
   const { format, compression, hasAlpha } = header;
   if (compression === 'hevc') return convertHeic(bytes, header);
-  if (format === 'jpeg' && canKeepPixels(header))
-    return { bytes: stripJpegMetadata(bytes), extension: 'jpg' };
+  if (format === 'jpeg') return convertJpeg(bytes, header);
   if (format === 'png' && canKeepPixels(header)) return { bytes: stripPngMetadata(bytes), extension: 'png' };
   const needsPng = hasAlpha || format === 'png' || format === 'gif';
   return encodeImage(openImage(bytes, { autoOrient: true }), needsPng ? 'png' : 'jpg');

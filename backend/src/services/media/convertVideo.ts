@@ -25,6 +25,7 @@ import {
   type EncodingTarget,
 } from './videoArguments';
 
+const TYPICAL_FRAME_RATE = 30;
 const MAX_FRAME_RATE = 60;
 /** The sum over all frames: two minutes of 1080p at 30 fps. More is scaled down to finish within the timeout. */
 const MAX_ENCODED_PIXELS = 1920 * 1080 * 30 * 120;
@@ -55,7 +56,7 @@ async function inspectVideo(path: string): Promise<VideoFile> {
   if (!video.codec_name) throw createUnsupportedRefusal("This kind of video isn't supported");
   assertDuration(durationMs);
   assertVideoLimits(video, video.nb_read_packets);
-  const estimatedDurationMs = (1000 * video.nb_read_packets) / SEND_FRAME_RATE;
+  const estimatedDurationMs = (1000 * video.nb_read_packets) / TYPICAL_FRAME_RATE;
   return { path, sizeBytes: size, video, audio, durationMs: durationMs ?? estimatedDurationMs };
 }
 

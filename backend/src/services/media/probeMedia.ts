@@ -44,6 +44,10 @@ const outputSchema = z.object({
   format: z.object({ duration: z.coerce.number().optional() }),
 });
 
+const packetsSchema = z.object({
+  packets: z.array(z.object({ duration_time: z.coerce.number().optional() })),
+});
+
 export interface MediaProbe {
   /** Excludes cover art. */
   videoStreams: MediaStream[];
@@ -53,16 +57,31 @@ export interface MediaProbe {
   durationMs: number | null;
 }
 
-/** Reads every packet without decoding it. Throws a `RefusalError` for a truncated or unreadable file. */
-export async function probeMedia(path: string): Promise<MediaProbe> {
+/** Returns ffprobe's JSON output. Throws a `RefusalError` for a truncated or unreadable file. */
+async function runFfprobe(path: string, queryArguments: string[]): Promise<unknown> {
   const args = [
     ...toArguments({ loglevel: 'error', print_format: 'json' }),
-    ...['-count_packets', '-show_streams', '-show_format'],
+    ...queryArguments,
     ...getInputArguments(path),
   ];
   const { stdout, stderr } = await execa('ffprobe', args, { timeout: TIMEOUT_MS }).catch(throwFfmpegRefusal);
   if (TRUNCATION_PATTERN.test(stderr)) throw createDamagedRefusal();
-  const { streams, format } = outputSchema.parse(JSON.parse(stdout));
+  return JSON.parse(stdout);
+}
+
+/** In seconds; 0 when the file does not declare it. */
+export async function probeLastFrameDuration(path: string, streamIndex: number): Promise<number> {
+  const output = await runFfprobe(
+    path,
+    toArguments({ select_streams: streamIndex, show_entries: 'packet=duration_time' }),
+  );
+  return packetsSchema.parse(output).packets.at(-1)?.duration_time ?? 0;
+}
+
+/** Reads every packet without decoding it. */
+export async function probeMedia(path: string): Promise<MediaProbe> {
+  const output = await runFfprobe(path, ['-count_packets', '-show_streams', '-show_format']);
+  const { streams, format } = outputSchema.parse(output);
   return {
     videoStreams: streams.filter(
       (stream) => stream.codec_type === 'video' && !stream.disposition.attached_pic,

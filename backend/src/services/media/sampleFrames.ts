@@ -77,7 +77,11 @@ export async function sampleVideoFrames(
     outputPath: join(directory, `sample-${inputIndex}.png`),
   }));
   await runFfmpeg([
-    ...samples.flatMap(({ timeMs }) => [...toArguments({ ss: timeMs / 1000 }), ...getInputArguments(path)]),
+    // A decoder with several threads decodes ahead, past the one frame that is needed.
+    ...samples.flatMap(({ timeMs }) => [
+      ...toArguments({ ss: timeMs / 1000, threads: 1 }),
+      ...getInputArguments(path),
+    ]),
     ...samples.flatMap(({ inputIndex, outputPath }) => [
       ...toArguments({ map: `${inputIndex}:v:0`, 'frames:v': 1, vf: filter, compression_level: 0 }),
       outputPath,

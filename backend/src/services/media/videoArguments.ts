@@ -6,6 +6,8 @@ import type { MediaStream } from './probeMedia';
 
 export const MAX_VIDEO_SIDE = 4096;
 const MAX_H264_LEVEL = 52;
+/** Resizing tools record their rounding error as a pixel aspect ratio near 1. */
+const PIXEL_RATIO_TOLERANCE = 0.01;
 const PORTABLE_H264_PROFILES = ['Constrained Baseline', 'Baseline', 'Main', 'High'];
 const PORTABLE_PIXEL_FORMATS = ['yuv420p', 'yuvj420p'];
 const PORTABLE_AAC_PROFILES = ['LC', 'HE-AAC', 'HE-AACv2'];
@@ -13,6 +15,7 @@ const INTERLACED_FIELD_ORDERS = ['tt', 'bb', 'tb', 'bt'];
 const HDR_TRANSFERS = ['smpte2084', 'arib-std-b67'];
 /** Without tone mapping, the HDR video that phones record by default looks washed out in 8 bits. */
 const TONE_MAPPING_FILTERS = [
+  'setparams=color_primaries=bt2020:colorspace=bt2020nc',
   'zscale=transfer=linear:npl=203',
   'format=gbrpf32le',
   'zscale=primaries=bt709',
@@ -39,7 +42,10 @@ function isInterlaced(video: MediaStream): boolean {
 
 /** The width in square pixels, before rotation. */
 function getSquarePixelWidth(video: MediaStream): number {
-  return Math.round(video.width * (video.sample_aspect_ratio ?? 1));
+  const pixelRatio = video.sample_aspect_ratio ?? 1;
+  return Math.abs(pixelRatio - 1) <= PIXEL_RATIO_TOLERANCE
+    ? video.width
+    : Math.round(video.width * pixelRatio);
 }
 
 export function getDisplaySize(video: MediaStream): Size {

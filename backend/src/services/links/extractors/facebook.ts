@@ -3,7 +3,7 @@ import { compact, uniqBy } from 'es-toolkit';
 import { NoMediaError } from '../linkRefusals';
 import { findStringLiteral, parseHtml, readText } from '../parsing';
 import { createSource, type Extractor } from '../post';
-import { parseHttpUrl, requireSuccess } from '../resource';
+import { parseHttpUrl, requireSuccess, type FetchResource } from '../resource';
 
 const ORIGIN = 'https://www.facebook.com';
 const ID_PARAMETERS = ['fbid', 'story_fbid', 'id', 'v'];
@@ -22,9 +22,17 @@ function getPostUrl(url: URL): string {
   return `${ORIGIN}${url.pathname}${query.size > 0 ? `?${query}` : ''}`;
 }
 
-export const extractFacebookPost: Extractor = async ({ url }, fetchResource) => {
+/** A share link redirects to its post, or to a login page that names the post in `next`. */
+async function resolveShareLink(url: URL, fetchResource: FetchResource): Promise<URL> {
+  if (url.host !== 'fb.watch' && !url.pathname.startsWith('/share/')) return url;
+  const page = await fetchResource(url.href);
+  return parseHttpUrl(page.url.searchParams.get('next')) ?? requireSuccess(page).url;
+}
+
+export const extractFacebookPost: Extractor = async (link, fetchResource) => {
+  const url = await resolveShareLink(link.url, fetchResource);
   const sourceUrl = getPostUrl(url);
-  const isVideo = /^\/(reel|watch|video\.php)\b|\/videos\//.test(url.pathname);
+  const isVideo = /^\/(reel|watch|video\.php|share\/[rv])\b|\/videos\//.test(url.pathname);
   const pageUrl = isVideo ? sourceUrl : `${ORIGIN}/plugins/post.php?href=${encodeURIComponent(sourceUrl)}`;
   const page = requireSuccess(await fetchResource(pageUrl));
   const html = readText(page);

@@ -1,4 +1,4 @@
-import { compact, orderBy } from 'es-toolkit';
+import { compact, omitBy, orderBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { NoMediaError, tryInOrder } from '../linkRefusals';
@@ -7,6 +7,7 @@ import { createSource, type Extractor, type MediaSource } from '../post';
 import { requireSuccess, type FetchResource } from '../resource';
 
 const PREFERRED_RENDITION_NAMES = ['V_720P', 'V_HLSV4', 'orig', 'originals'];
+const CROP_NAME_PATTERN = /^\d+x\d+$/;
 
 const renditionsSchema = z.record(
   z.string(),
@@ -31,9 +32,12 @@ const resourceReplySchema = z.object({ resource_response: z.object({ data: pinSc
 const widgetReplySchema = z.object({ data: z.array(pinSchema) });
 
 function toSource(renditionsByName: z.infer<typeof renditionsSchema>): MediaSource {
+  const uncropped = compact(
+    Object.values(omitBy(renditionsByName, (_, name) => CROP_NAME_PATTERN.test(name))),
+  );
   const renditions = [
     ...compact(PREFERRED_RENDITION_NAMES.map((name) => renditionsByName[name])),
-    ...orderBy(compact(Object.values(renditionsByName)), ['width'], ['desc']).slice(0, 1),
+    ...orderBy(uncropped, [({ url }) => url.endsWith('.mp4'), 'width'], ['desc', 'desc']).slice(0, 1),
   ];
   return createSource(
     renditions.map((rendition) => rendition.url),

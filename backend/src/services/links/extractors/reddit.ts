@@ -9,6 +9,7 @@ import { parseHttpUrl, requireSuccess, type FetchResource } from '../resource';
 import { fetchRedditListing } from './redditListing';
 
 const UNKNOWN_SUBREDDIT = '_';
+const DELETION_NOTICE_PATTERN = /this post (has been|was) (deleted|removed)/i;
 
 const screenviewSchema = z.object({ post: z.object({ type: lenientString, url: lenientString }) });
 const packagedMediaSchema = z.object({
@@ -27,6 +28,10 @@ function readCanonicalPath($: CheerioAPI): { subreddit?: string; slug?: string }
   const path = parseHttpUrl($('#canonical-url-updater').attr('value'))?.pathname ?? '';
   const [, scope, name, , , slug] = path.split('/');
   return { subreddit: scope === 'user' ? `u_${name}` : name, slug };
+}
+
+function readTextOutsideTitle($: CheerioAPI): string {
+  return $('body').clone().find('#embed-title, script').remove().end().text();
 }
 
 /** A slide shows a resized preview, whose file name ends with that of the original. */
@@ -62,13 +67,16 @@ async function fetchEmbed(subreddit: string, id: string, fetchResource: FetchRes
     return fetchEmbed(canonical.subreddit, id, fetchResource);
 
   const post = parseJson($('shreddit-screenview-data').attr('data'), screenviewSchema)?.post;
-  if (!post?.url || post.url.endsWith('/undefined'))
-    throw new NoMediaError(/network security/i.test($('body').text()) ? 'blocked' : 'absent');
+  const notices = readTextOutsideTitle($);
+  if (!post?.url) throw new NoMediaError(/network security/i.test(notices) ? 'blocked' : 'absent');
+  if (post.url.endsWith('/undefined') || DELETION_NOTICE_PATTERN.test(notices))
+    throw new NoMediaError('absent');
   return {
     title: $('#embed-title, h1').first().text().trim() || canonical.slug?.replaceAll('_', ' '),
     // A GIF post has a player too, for an MP4 rendition of its file.
     sources: post.type === 'gif' ? [] : [...listGallerySources($), ...listVideoSources($, post.url)],
-    outboundUrl: post.type === 'text' ? null : post.url,
+    // A text post links to itself.
+    outboundUrl: post.url.includes(`/comments/${id}/`) ? null : post.url,
   };
 }
 

@@ -10,7 +10,7 @@ const MEDIA_URL_PATTERN = /^https:\/\/(media\d*|c)\.tenor\.com\//;
 
 const formatsSchema = z.object({ gif: makeLenient(urlObjectSchema), mp4: makeLenient(urlObjectSchema) });
 const entrySchema = z.object({
-  results: z.array(z.object({ hasaudio: makeLenient(z.boolean()), media_formats: formatsSchema })),
+  results: z.array(z.object({ media_formats: formatsSchema })),
 });
 const storeSchema = z.object({ gifs: z.object({ byId: z.record(z.string(), makeLenient(entrySchema)) }) });
 
@@ -23,7 +23,8 @@ export const extractTenorPost: Extractor = async ({ id, url }, fetchResource) =>
   const result = (entriesById[id] ?? Object.values(entriesById)[0])?.results[0];
   const { gif, mp4 } = result?.media_formats ?? {};
   const source = createSource([
-    ...(result?.hasaudio ? [mp4?.url, gif?.url] : [gif?.url, mp4?.url]),
+    gif?.url,
+    mp4?.url,
     ...[...openGraphImageUrls, ...videoUrls].filter((mediaUrl) => MEDIA_URL_PATTERN.test(mediaUrl)),
   ]);
   return {

@@ -9,8 +9,9 @@ import {
   parseJsonScripts,
   urlObjectSchema,
 } from '../parsing';
+import { isBrandingUrl } from '../placeholders';
 import { createSource, type Extractor, type MediaSource } from '../post';
-import { requireSuccess } from '../resource';
+import { parseHttpUrl, requireSuccess } from '../resource';
 
 const VIDEO_MEDIA_TYPE = 2;
 
@@ -28,8 +29,8 @@ const postSchema = mediaSchema.extend({
 function listSources(media: z.infer<typeof mediaSchema>): MediaSource[] {
   const video = media.video_versions?.[0];
   if (video || media.media_type === VIDEO_MEDIA_TYPE) return [createSource([video?.url])];
-  const image = media.image_versions2?.candidates[0];
-  return image ? [createSource([image.url])] : [];
+  const imageUrl = parseHttpUrl(media.image_versions2?.candidates[0]?.url);
+  return imageUrl && !isBrandingUrl(imageUrl) ? [createSource([imageUrl.href])] : [];
 }
 
 /** Threads often omits the post from a page that a browser did not request; that is reported as a block. */

@@ -36,5 +36,5 @@ export function listOpenGraphMedia(tags: MetaTag[], rootName: 'og:image' | 'og:v
       else mediaList.push({ [property]: content });
     }
   }
-  return mediaList.map((media) => ({ ...media, url: media.secure_url ?? media.url }));
+  return mediaList.map((media) => ({ ...media, url: media.url ?? media.secure_url }));
 }

@@ -4,6 +4,7 @@ import { compact } from 'es-toolkit';
 import { z } from 'zod';
 
 import { captureRefusal, NoMediaError } from '../linkRefusals';
+import { removeTrackingParameters } from '../linkUrls';
 import { lenientString, parseHtml, parseJson, readText } from '../parsing';
 import { createSource, type PostContent } from '../post';
 import { parseHttpUrl, type FetchResource, type Resource } from '../resource';
@@ -31,10 +32,11 @@ export async function readGenericPage(page: Resource, fetchResource: FetchResour
   const metadata = readPageMetadata($, page.url);
   const { title, videoUrls } = metadata;
   // A home page's preview advertises the site, and removed posts often redirect there.
-  if (page.url.pathname === '/' && page.url.search === '') return { sources: [] };
+  if (removeTrackingParameters(page.url) === `${page.url.origin}/`) return { sources: [] };
   if (videoUrls.length > 0) return { title, sources: [createSource(videoUrls)] };
 
-  const oembed = await fetchOembed(metadata, fetchResource);
+  // The link may be an oEmbed endpoint itself.
+  const oembed = parseJson(readText(page), oembedSchema) ?? (await fetchOembed(metadata, fetchResource));
   const imageUrls = compact([
     ...metadata.imageFileUrls,
     oembed?.type === 'photo' && parseHttpUrl(oembed.url, page.url)?.href,

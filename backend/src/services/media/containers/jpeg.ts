@@ -1,5 +1,3 @@
-import { createDamagedRefusal } from '../mediaRefusals';
-
 const MARKER_PREFIX = 0xff;
 const MARKER_LENGTH = 2;
 const END_OF_IMAGE = 0xd9;
@@ -23,11 +21,11 @@ function isSegmentMarker(code: number): boolean {
   return code !== 0 && code !== MARKER_PREFIX && (code < 0xd0 || code > 0xd7);
 }
 
+/** -1 when no marker follows `startOffset`. */
 function findMarkerOffset(bytes: Buffer, startOffset: number): number {
   let offset = bytes.indexOf(MARKER_PREFIX, startOffset);
   while (offset !== -1 && !isSegmentMarker(bytes[offset + 1] ?? 0))
     offset = bytes.indexOf(MARKER_PREFIX, offset + 1);
-  if (offset === -1) throw createDamagedRefusal();
   return offset;
 }
 
@@ -39,14 +37,14 @@ function isMetadataSegment(marker: number, payload: Buffer): boolean {
 
 /**
  * Removes EXIF, XMP, IPTC and comments without re-encoding. Bytes after the image are removed too, because
- * phones append depth maps and motion videos that have metadata of their own.
+ * phones append depth maps and motion videos that have metadata of their own. Null without an end marker.
  */
-export function stripJpegMetadata(bytes: Buffer): Buffer {
+export function stripJpegMetadata(bytes: Buffer): Buffer | null {
   const segments = [bytes.subarray(0, MARKER_LENGTH)];
   let offset = findMarkerOffset(bytes, MARKER_LENGTH);
   while (bytes[offset + 1] !== END_OF_IMAGE) {
     const payloadOffset = offset + MARKER_LENGTH + 2;
-    if (payloadOffset > bytes.length) throw createDamagedRefusal();
+    if (offset === -1 || payloadOffset > bytes.length) return null;
     const marker = bytes.readUInt8(offset + 1);
     const endOffset = offset + MARKER_LENGTH + bytes.readUInt16BE(offset + MARKER_LENGTH);
     const nextOffset = findMarkerOffset(bytes, endOffset);
@@ -55,6 +53,10 @@ export function stripJpegMetadata(bytes: Buffer): Buffer {
     offset = nextOffset;
   }
   return Buffer.concat([...segments, bytes.subarray(offset, offset + MARKER_LENGTH)]);
+}
+
+export function appendEndMarker(bytes: Buffer): Buffer {
+  return Buffer.concat([bytes, Buffer.from([MARKER_PREFIX, END_OF_IMAGE])]);
 }
 
 /**

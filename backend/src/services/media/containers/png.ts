@@ -4,9 +4,9 @@ const SIGNATURE_LENGTH = 8;
 /** The length, type and checksum fields of a chunk. */
 const CHUNK_OVERHEAD = 12;
 const PIXEL_CHUNK_TYPES = ['IHDR', 'PLTE', 'tRNS', 'IDAT', 'IEND'];
-const COLOR_CHUNK_TYPES = ['gAMA', 'cHRM', 'sRGB', 'iCCP', 'cICP', 'sBIT'];
+const DISPLAY_CHUNK_TYPES = ['gAMA', 'cHRM', 'sRGB', 'iCCP', 'cICP', 'sBIT', 'pHYs'];
 const ANIMATION_CHUNK_TYPES = ['acTL', 'fcTL', 'fdAT'];
-const KEPT_CHUNK_TYPES = new Set([...PIXEL_CHUNK_TYPES, ...COLOR_CHUNK_TYPES, ...ANIMATION_CHUNK_TYPES]);
+const KEPT_CHUNK_TYPES = new Set([...PIXEL_CHUNK_TYPES, ...DISPLAY_CHUNK_TYPES, ...ANIMATION_CHUNK_TYPES]);
 
 /** Removes EXIF, text, private chunks and trailing bytes without re-encoding. Refuses a truncated file. */
 export function stripPngMetadata(bytes: Buffer): Buffer {
