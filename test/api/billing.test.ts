@@ -7,6 +7,7 @@ import { describe, expect, test } from 'vitest';
 
 import { commitChanges } from '../../backend/src/models/changeSet';
 import { listEntitlements } from '../../backend/src/models/entitlements';
+import { listBindingKeys } from '../../backend/src/models/purchaseBindings';
 import { findUser } from '../../backend/src/models/users';
 import { preparePurchase, verifyPurchase } from '../../backend/src/services/billing/purchases';
 import { refreshEntitlements } from '../../backend/src/services/billing/refreshEntitlements';
@@ -15,6 +16,7 @@ import { callDevTools } from '../../dev/shared/devTools';
 import { callRawEndpoint, createDevice, createSignedOutDevice, setClockOffset } from '../support/api';
 import { createAddress, getBackendContext, readSignInCode } from '../support/backend';
 import { ports } from '../support/testSettings';
+import { findDocumentPaths } from '../support/walkDatabase';
 
 const context = getBackendContext();
 const platform = 'ios';
@@ -298,6 +300,17 @@ describe('an account merge', () => {
       'another Quipstash account',
     );
     expect(await submitReceipt(device, purchaseToken)).toBe('active');
+  });
+
+  test('deleting the target account leaves nothing of a moved purchase', async () => {
+    const { device, purchaseToken } = await mergeBuyer();
+    const { userId } = device.library;
+    const bindingKeys = await listBindingKeys(userId);
+
+    await device.session.deleteAccount();
+    await expect.poll(() => findUser(userId)).toBeUndefined();
+
+    expect(await findDocumentPaths([userId, purchaseToken, ...bindingKeys])).toEqual([]);
   });
 
   test('the target can restore while the merge is still running', async () => {

@@ -158,6 +158,15 @@ test.describe('a paired browser', () => {
     await expect(app.pendingTiles).toContainText('/thread');
   });
 
+  test('a second save of one picture says Already saved', async ({ extension }) => {
+    await extension.saveMedia(`${site.origin}/card.png`);
+    await expect(extension.toast).toHaveText(SAVED_MESSAGE);
+
+    await extension.saveMedia(`${site.origin}/card.png`);
+
+    await expect(extension.toast).toContainText('Already saved');
+  });
+
   test('a picture over the limit says Too large', async ({ extension }) => {
     await extension.saveMedia(`${site.origin}/too-large.png`);
 

@@ -5,7 +5,7 @@ import { commitChanges } from '../../models/changeSet';
 import { listEntitlements, putEntitlement, type EntitlementDocument } from '../../models/entitlements';
 
 /** Two sweep intervals, so that Pro does not lapse between a renewal and the sweep that finds it. */
-export const RENEWAL_LEEWAY_MS = 30 * MINUTE_MS;
+const RENEWAL_LEEWAY_MS = 30 * MINUTE_MS;
 
 /** Writes `entitlement` and, in the same commit, the plan that follows from all of its user's entitlements. */
 export function saveEntitlement(entitlement: EntitlementDocument): Promise<void> {
