@@ -4,9 +4,11 @@ import { MAX_IMAGE_BYTES, UPLOAD_PART_BYTES } from '@quipstash/core/limits';
 import sharp from 'sharp';
 
 import { renderCaptionCard } from '../../dev/node/captionCard';
+import { getSampleUrl } from '../../dev/shared/sampleLinks';
 import { test as appTest, expect } from '../support/browserTest';
 import { buildExtension, ExtensionDriver } from '../support/extensionDriver';
 import { startTestServer } from '../support/startTestServer';
+import { ports } from '../support/testSettings';
 
 const SAVED_MESSAGE = 'Saved to Quipstash';
 const NOISE_EDGE = Math.ceil(Math.sqrt(UPLOAD_PART_BYTES / 2));
@@ -41,7 +43,6 @@ async function serveSite(request, response) {
 }
 
 let site;
-let otherSite;
 let extensionDirectory;
 
 const test = appTest.extend({
@@ -57,14 +58,11 @@ const test = appTest.extend({
 });
 
 test.beforeAll(async () => {
-  [site, otherSite] = await Promise.all([startTestServer(serveSite), startTestServer(serveSite)]);
+  site = await startTestServer(serveSite);
   extensionDirectory = await buildExtension(site.origin);
 });
 
-test.afterAll(() => {
-  site.stopServer();
-  otherSite.stopServer();
-});
+test.afterAll(() => site.stopServer());
 
 async function pairBrowser(app, extension) {
   await app.getButton('Get a code').click();
@@ -138,12 +136,18 @@ test.describe('a paired browser', () => {
     await expect(extension.toast).toHaveText(SAVED_MESSAGE);
   });
 
-  test('a picture that the browser may not read is sent as a link', async ({ app, extension }) => {
+  test('a picture that the browser may not read is saved through its link', async ({
+    app,
+    page,
+    extension,
+  }) => {
     await openLibrary(app);
 
-    await extension.saveMedia(`${otherSite.origin}/card.png`);
+    await extension.saveMedia(getSampleUrl(ports, 'gif'));
 
-    await expect(app.pendingTiles).toContainText(`${new URL(otherSite.origin).host}/card.png`);
+    await expect(extension.toast).toHaveText(SAVED_MESSAGE);
+    await app.memeTiles.click();
+    await expect(page.getByRole('link', { name: /\.gif$/ })).toBeVisible();
   });
 
   test("a streamed video is sent as its page's link, and the server's refusal is shown", async ({
