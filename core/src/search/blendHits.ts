@@ -1,24 +1,41 @@
-import type { SearchHit } from './rankDocuments';
+import { clamp } from 'es-toolkit';
+
+import { compareHits, type SearchHit } from './rankDocuments';
 
 export interface SimilarDocument {
   documentNumber: number;
   similarity: number;
 }
 
-/** Below this similarity a meme is listed only if the local look-up also found it. */
-const MIN_STANDALONE_SIMILARITY = 0.45;
-const SEMANTIC_WEIGHT = 1.5;
+/** From this similarity, a meme is listed even though no word of the query matches anything. */
+const STRONG_SIMILARITY = 0.42;
+/** From this similarity, a meme joins other results if it is nearly as similar as the closest one. */
+const WEAK_SIMILARITY = 0.25;
+const MIN_SHARE_OF_MAX_SIMILARITY = 0.75;
+/** What the best local hit adds to its similarity. */
+const LOCAL_SCORE_WEIGHT = 0.45;
 
-/** Ranks document numbers by both scores. `localHits` is in rank order; its exact hits stay on top, in that order. */
+function getSimilarityFloor(similarDocuments: SimilarDocument[], hasLocalHits: boolean): number {
+  if (!hasLocalHits) return STRONG_SIMILARITY;
+  const maxSimilarity = Math.max(...similarDocuments.map((document) => document.similarity));
+  return clamp(maxSimilarity * MIN_SHARE_OF_MAX_SIMILARITY, WEAK_SIMILARITY, STRONG_SIMILARITY);
+}
+
+/** Ranks document numbers by local score and similarity together. Exact local hits stay on top. */
 export function blendHits(localHits: SearchHit[], similarDocuments: SimilarDocument[]): number[] {
-  const exactNumbers = new Set(localHits.filter((hit) => hit.isExact).map((hit) => hit.documentNumber));
   const maxLocalScore = localHits.reduce((max, hit) => Math.max(max, hit.score), 1);
-  const scores = new Map(localHits.map((hit) => [hit.documentNumber, hit.score / maxLocalScore]));
+  const hitsByNumber = new Map(
+    localHits.map((hit) => [
+      hit.documentNumber,
+      { ...hit, score: (LOCAL_SCORE_WEIGHT * hit.score) / maxLocalScore },
+    ]),
+  );
+  const similarityFloor = getSimilarityFloor(similarDocuments, localHits.length > 0);
   for (const { documentNumber, similarity } of similarDocuments) {
-    if (!scores.has(documentNumber) && similarity < MIN_STANDALONE_SIMILARITY) continue;
-    scores.set(documentNumber, (scores.get(documentNumber) ?? 0) + SEMANTIC_WEIGHT * similarity);
+    const hit = hitsByNumber.get(documentNumber);
+    if (hit) hit.score += similarity;
+    else if (similarity >= similarityFloor)
+      hitsByNumber.set(documentNumber, { documentNumber, score: similarity, isExact: false });
   }
-  const otherHits = [...scores].filter(([documentNumber]) => !exactNumbers.has(documentNumber));
-  otherHits.sort(([, firstScore], [, secondScore]) => secondScore - firstScore);
-  return [...exactNumbers, ...otherHits.map(([documentNumber]) => documentNumber)];
+  return [...hitsByNumber.values()].sort(compareHits).map((hit) => hit.documentNumber);
 }

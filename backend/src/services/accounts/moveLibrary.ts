@@ -6,7 +6,7 @@ import { uniqBy } from 'es-toolkit';
 import type { BackendContext } from '../../context';
 import { commitChanges } from '../../models/changeSet';
 import type { ImportJobDocument, MemeDocument, SyncedCollectionName } from '../../models/documents';
-import { getEmbeddingReference } from '../../models/embeddings';
+import { findEmbedding, putEmbedding } from '../../models/embeddings';
 import { getFingerprintReference } from '../../models/fingerprints';
 import { getQueryData, getSyncedCollection } from '../../models/references';
 import { moveEntitlements } from '../billing/moveEntitlements';
@@ -60,10 +60,10 @@ async function copyMeme(context: BackendContext, meme: MemeDocument, targetId: s
       meme.tagStatus === 'tagging' ? reserveTagging(changes, copy, context.clock.now()) : copy,
     );
     changes.updateUser({ storageBytes: changes.user.storageBytes + meme.storedBytes });
-    for (const getReference of [getEmbeddingReference, getFingerprintReference]) {
-      const data = (await getReference(meme.userId, meme.id).get()).data();
-      if (data) changes.batch.set(getReference(targetId, meme.id), data);
-    }
+    const embedding = await findEmbedding(meme.userId, meme.id);
+    if (embedding) putEmbedding(changes, meme.id, embedding);
+    const fingerprint = (await getFingerprintReference(meme.userId, meme.id).get()).data();
+    if (fingerprint) changes.batch.set(getFingerprintReference(targetId, meme.id), fingerprint);
     return changes;
   });
   await enqueueStagedTasks(context, committed);

@@ -4,7 +4,7 @@ import type { MemeEdit } from '@quipstash/core/sync/edits';
 
 import type { ChangeSet } from '../../models/changeSet';
 import type { MemeDocument } from '../../models/documents';
-import { getEmbeddingReference } from '../../models/embeddings';
+import { deleteEmbedding } from '../../models/embeddings';
 import { getFingerprintReference } from '../../models/fingerprints';
 import { getUsersCollection } from '../../models/references';
 import { refundTagging, reserveTagging } from '../tagging/tagQuota';
@@ -25,7 +25,7 @@ async function assertNoMergeInProgress(userId: string): Promise<void> {
 }
 
 function stageDeletion(changes: ChangeSet, tombstone: MemeDocument): void {
-  changes.batch.delete(getEmbeddingReference(tombstone.userId, tombstone.id));
+  deleteEmbedding(changes, tombstone.id);
   changes.batch.delete(getFingerprintReference(tombstone.userId, tombstone.id));
   changes.updateUser({ storageBytes: changes.user.storageBytes - tombstone.storedBytes });
   changes.putDocument('memes', {

@@ -1,49 +1,59 @@
 import type { TagCategory } from '@quipstash/core/models/meme';
+import { once } from 'es-toolkit';
 
-/** Maps each label to a model-labelled example of how it is said in a chat. */
-export const VOCABULARY: Record<Exclude<TagCategory, 'user'>, Record<string, string>> = {
-  mood: {
-    angry: 'i am furious',
-    annoyed: 'this is so irritating',
-    anxious: 'i am so worried',
-    awkward: 'that was embarrassing',
-    bored: 'nothing to do',
-    confused: 'i do not understand',
-    disappointed: 'i expected better',
-    disgusted: 'that is gross',
-    excited: 'i cannot wait',
-    guilty: 'sorry, my fault',
-    happy: 'best day ever',
-    lonely: 'nobody texts me',
-    mischievous: 'time to cause trouble',
-    nostalgic: 'the good old days',
-    proud: 'i finally did it',
-    relieved: 'phew, it is over',
-    sad: 'i want to cry',
-    sarcastic: 'oh great, just what i needed',
-    scared: 'i am terrified',
-    shocked: 'i cannot believe it',
-    smug: 'told you so, i was right',
-    suspicious: 'something is off',
-    tired: 'i need sleep',
-    wholesome: 'i love my friends',
-  },
-  situation: {
-    meeting: 'another video call at the office',
-    deadline: 'it is due tomorrow',
-    'being broke': 'no money in my account',
-    'running late': 'on my way, five minutes',
-    'staying up late': 'still awake at 3 am',
-    'cancelling plans': 'i will stay home tonight',
-  },
-  topic: {
-    work: 'my boss and my job',
-    school: 'homework, teacher and exams',
-    money: 'paycheck and rent',
-    food: 'pizza and snacks',
-    pets: 'my cat and my dog',
-    gaming: 'playing video games',
-    programming: 'a bug in my code',
-    family: 'mom and dad',
-  },
-};
+import { parseCue, type Cue } from './cues';
+import { getDataUrl, readTable } from './dataFiles';
+
+export interface Concept {
+  label: string;
+  category: Exclude<TagCategory, 'user'>;
+  cues: Cue[];
+  /** What people search by. In a text they only support a cue. */
+  associatedWords: string[];
+  /** A topic's broader topic, or a situation's usual moods. */
+  impliedLabels: string[];
+}
+
+export interface SynonymRule {
+  cues: Cue[];
+  words: string[];
+}
+
+function readConcepts(fileName: string, category: Concept['category']): Concept[] {
+  return readTable(getDataUrl(fileName)).map(
+    ([[label = ''] = [], impliedLabels = [], cues = [], associatedWords = []]) => ({
+      label,
+      category,
+      cues: cues.map(parseCue),
+      associatedWords,
+      impliedLabels,
+    }),
+  );
+}
+
+export const listConcepts = once((): Concept[] => [
+  ...readConcepts('topics-life.txt', 'topic'),
+  ...readConcepts('topics-media.txt', 'topic'),
+  ...readConcepts('situations.txt', 'situation'),
+  ...readConcepts('moods.txt', 'mood'),
+]);
+
+const getConceptsByLabel = once(() => new Map(listConcepts().map((concept) => [concept.label, concept])));
+
+export function findConcept(label: string): Concept | undefined {
+  return getConceptsByLabel().get(label);
+}
+
+export const listSynonymRules = once((): SynonymRule[] =>
+  readTable(getDataUrl('synonyms.txt')).map(([cues = [], words = cues]) => ({
+    cues: cues.map(parseCue),
+    words,
+  })),
+);
+
+export function listVocabularyWords(): string[] {
+  return listConcepts().flatMap(({ cues, associatedWords }) => [
+    ...cues.flat(2).map(({ word }) => word),
+    ...associatedWords,
+  ]);
+}

@@ -1,0 +1,41 @@
+import { normalizeWhitespace } from '@quipstash/core/models/fields';
+import { deburr } from 'es-toolkit';
+
+import { toTokens, type Token } from './cues';
+import { embedTexts, SENTENCE_DIMENSION_COUNT } from './embedding';
+import { computeWordMean } from './lexicon';
+import { loadTaggerModel } from './model';
+import { centerVector, type Vector } from './vectorMath';
+
+/** The encoder reads at most 128 word pieces. */
+const MAX_EMBEDDED_LENGTH = 600;
+
+export interface AnalyzedText {
+  text: string;
+  tokens: Token[];
+  /** Centered; zero when the text has no Latin word. */
+  sentenceVector: Vector;
+  wordMean: Vector;
+}
+
+export function hasLatinWord(text: string): boolean {
+  return /[a-z]{2}/i.test(text);
+}
+
+export async function computeSentenceVector(text: string): Promise<Vector> {
+  // The encoder knows only English, and gives every other script one and the same vector.
+  const asciiText = deburr(text)
+    .replace(/[‘’]/g, "'")
+    .replace(/[^ -~]/g, ' ');
+  const [embedding] = hasLatinWord(asciiText)
+    ? await embedTexts([normalizeWhitespace(asciiText).slice(0, MAX_EMBEDDED_LENGTH)])
+    : [];
+  return embedding
+    ? centerVector(embedding, loadTaggerModel().captionMean)
+    : new Float32Array(SENTENCE_DIMENSION_COUNT);
+}
+
+export async function analyzeText(text: string): Promise<AnalyzedText> {
+  const sentenceVector = await computeSentenceVector(text);
+  return { text, tokens: toTokens(text), sentenceVector, wordMean: computeWordMean(text) };
+}
