@@ -100,9 +100,12 @@ async function buildMoodVectors(): Promise<void> {
     MODEL_URLS.moodVectors,
     groups.map(({ vectors }) => computeMean(vectors)),
   );
+  const captionMean = computeMean(embeddings);
+  const wordMean = computeMean(await embedInBatches(uniq(listVocabularyWords())));
   const metadata: MoodMetadata = {
     moods: groups.map(({ label, vectors }) => ({ label, exampleCount: vectors.length })),
-    captionMean: [...computeMean(embeddings)],
+    captionMean: [...captionMean],
+    brevityAxis: [...centerVector(wordMean, captionMean)],
   };
   await writeFile(MODEL_URLS.moodMetadata, JSON.stringify(metadata));
 }

@@ -8,7 +8,7 @@ export interface SimilarDocument {
 }
 
 /** From this similarity, a meme is listed even though no word of the query matches anything. */
-const STRONG_SIMILARITY = 0.42;
+const STRONG_SIMILARITY = 0.45;
 /** From this similarity, a meme joins other results if it is nearly as similar as the closest one. */
 const WEAK_SIMILARITY = 0.25;
 const MIN_SHARE_OF_MAX_SIMILARITY = 0.75;

@@ -38,7 +38,7 @@ function findLowerBound(terms: readonly string[], word: string): number {
 }
 
 /** True when one insertion, deletion, substitution or transposition turns `word` into `term`. */
-function isOneEditApart(word: string, term: string): boolean {
+export function isOneEditApart(word: string, term: string): boolean {
   if (Math.abs(word.length - term.length) > 1) return false;
   let start = 0;
   let wordEnd = word.length;

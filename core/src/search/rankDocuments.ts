@@ -1,6 +1,6 @@
 // Ported to Kotlin and Swift: a change here needs the same change in both keyboards.
 import { EXACT_FACTOR, STEM_FACTOR, type WordMatch } from './matchQuery';
-import { decodePostings, type Posting } from './postings';
+import { decodePostings, MAX_TERM_WEIGHT, type Posting } from './postings';
 
 /** User tags, confident auto tags, titles and recognized text reach this weight; related words do not. */
 export const MIN_EXACT_WEIGHT = 60;

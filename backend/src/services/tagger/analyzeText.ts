@@ -5,7 +5,7 @@ import { toTokens, type Token } from './cues';
 import { embedTexts, SENTENCE_DIMENSION_COUNT } from './embedding';
 import { computeWordMean } from './lexicon';
 import { loadTaggerModel } from './model';
-import { centerVector, type Vector } from './vectorMath';
+import { addScaledVector, centerVector, computeDotProduct, normalizeVector, type Vector } from './vectorMath';
 
 /** The encoder reads at most 128 word pieces. */
 const MAX_EMBEDDED_LENGTH = 600;
@@ -18,21 +18,20 @@ export interface AnalyzedText {
   wordMean: Vector;
 }
 
-export function hasLatinWord(text: string): boolean {
-  return /[a-z]{2}/i.test(text);
-}
-
 export async function computeSentenceVector(text: string): Promise<Vector> {
   // The encoder knows only English, and gives every other script one and the same vector.
   const asciiText = deburr(text)
     .replace(/[‘’]/g, "'")
     .replace(/[^ -~]/g, ' ');
-  const [embedding] = hasLatinWord(asciiText)
+  const [embedding] = /[a-z]{2}/i.test(asciiText)
     ? await embedTexts([normalizeWhitespace(asciiText).slice(0, MAX_EMBEDDED_LENGTH)])
     : [];
-  return embedding
-    ? centerVector(embedding, loadTaggerModel().captionMean)
-    : new Float32Array(SENTENCE_DIMENSION_COUNT);
+  if (!embedding) return new Float32Array(SENTENCE_DIMENSION_COUNT);
+  const { captionMean, brevityAxis } = loadTaggerModel();
+  const vector = centerVector(embedding, captionMean);
+  // Otherwise any one-word query would be similar to any short caption.
+  addScaledVector(vector, brevityAxis, -computeDotProduct(vector, brevityAxis));
+  return normalizeVector(vector);
 }
 
 export async function analyzeText(text: string): Promise<AnalyzedText> {

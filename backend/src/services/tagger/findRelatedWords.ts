@@ -1,19 +1,27 @@
 import type { RelatedWord, Tag } from '@quipstash/core/models/meme';
 import { MIN_EXACT_WEIGHT } from '@quipstash/core/search/rankDocuments';
 import { STOP_WORDS } from '@quipstash/core/search/stopWords';
-import { uniqBy, windowed } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 
 import type { AnalyzedText } from './analyzeText';
 import { countMatchingCues, toTokens, type Token } from './cues';
 import { findNearestWords } from './findNearestWords';
-import { isKnownWord } from './lexicon';
-import type { KnownFormat } from './vision/evidence';
+import { findRespellings } from './findRespellings';
+import type { PictureEvidence } from './vision/evidence';
 import { findConcept, listSynonymRules } from './vocabulary';
 
 const MAX_RELATED_WORD_COUNT = 110;
 const MIN_WEIGHT = 8;
 const MAX_WEIGHT = MIN_EXACT_WEIGHT - 1;
-const WEIGHTS = { formatShows: 55, formatUse: 45, association: 50, synonym: 33, compound: 50, nearest: 30 };
+const WEIGHTS = {
+  formatShows: 55,
+  formatUse: 45,
+  detection: 50,
+  association: 50,
+  synonym: 33,
+  respelling: 45,
+  nearest: 30,
+};
 /** A description of few words gets few nearest words: the more distant ones would be unrelated. */
 const NEAREST_WORD_COUNT_PER_TOKEN = 12;
 
@@ -21,7 +29,7 @@ export interface RelatedWordSources {
   description: AnalyzedText;
   /** Including those too uncertain to show. */
   candidateTags: Tag[];
-  format: KnownFormat | null;
+  picture: PictureEvidence;
 }
 
 interface WeightedText {
@@ -39,20 +47,6 @@ function findSynonyms(tokens: Token[]): WeightedText {
   return { text: rules.flatMap(({ words }) => words).join(' '), weight: WEIGHTS.synonym };
 }
 
-/** Words that a hyphen, a line break or a misread space has split. */
-function findCompounds(tokens: Token[]): WeightedText {
-  const words = windowed(
-    tokens.map(({ word }) => word),
-    2,
-  )
-    .filter((pair) => !pair.every((word) => STOP_WORDS.includes(word)))
-    .map((pair) => pair.join(''));
-  return {
-    text: words.filter((word) => word.length > 6 && isKnownWord(word)).join(' '),
-    weight: WEIGHTS.compound,
-  };
-}
-
 function findWeightedNearestWords(description: AnalyzedText): WeightedText[] {
   const count = Math.min(MAX_RELATED_WORD_COUNT, NEAREST_WORD_COUNT_PER_TOKEN * description.tokens.length);
   return findNearestWords(description, count).map((text, index) => ({
@@ -63,13 +57,20 @@ function findWeightedNearestWords(description: AnalyzedText): WeightedText[] {
 
 /** Words that find the meme offline although it does not contain them, heaviest first. None is in `excludedText`. */
 export function findRelatedWords(
-  { description, candidateTags, format }: RelatedWordSources,
+  { description, candidateTags, picture: { format, objects, actions } }: RelatedWordSources,
   excludedText: string,
 ): RelatedWord[] {
   const weightedTexts = [
     { text: format?.shows ?? '', weight: WEIGHTS.formatShows },
     { text: format?.usedFor ?? '', weight: WEIGHTS.formatUse },
-    findCompounds(description.tokens),
+    ...[...objects, ...actions].map(({ label, confidence }) => ({
+      text: label,
+      weight: WEIGHTS.detection * confidence,
+    })),
+    {
+      text: findRespellings(description.tokens.map(({ word }) => word)).join(' '),
+      weight: WEIGHTS.respelling,
+    },
     ...candidateTags.map(getAssociations),
     findSynonyms(description.tokens),
     ...findWeightedNearestWords(description),

@@ -4,6 +4,7 @@ import { compact } from 'es-toolkit';
 import type { Embedding } from '../../models/embeddings';
 import { analyzeText } from './analyzeText';
 import { findRelatedWords } from './findRelatedWords';
+import { countKnownWords } from './lexicon';
 import { combineEvidence, selectTags } from './mergeTags';
 import { findConceptTags } from './sources/findConceptTags';
 import { findImpliedTags } from './sources/findImpliedTags';
@@ -23,26 +24,34 @@ export interface MemeInterpretation extends Pick<Meme, 'tags' | 'relatedWords'> 
   embedding: Embedding;
 }
 
-function buildDescription(wording: string, format: KnownFormat | null, tags: Tag[]): string {
+/** Stands in for the caption of a meme that has none. */
+function describePicture(format: KnownFormat | null, tags: Tag[]): string {
   const labels = tags.filter((tag) => tag.confidence >= MIN_DESCRIBED_CONFIDENCE).map((tag) => tag.label);
-  return compact([wording, format?.usedFor, format?.shows, labels.join(', ')]).join('. ');
+  return compact([format?.shows, ...labels]).join(', ');
 }
 
 /** Turns what is known about a meme into its tags, related words and vector. */
 export async function interpretMeme(meme: MemeFacts, picture: PictureEvidence): Promise<MemeInterpretation> {
   const isAllowed = (tag: Tag) => !meme.rejectedLabels.includes(tag.label);
+  const hasCaption = countKnownWords(picture.text) > 0;
   const wording = await analyzeText(compact([meme.title, meme.captionText, picture.text]).join('\n'));
   const directTags = combineEvidence([
     ...findConceptTags(wording),
     ...findMoodTags(wording),
-    ...findPictureTags(picture),
+    ...findPictureTags(picture, hasCaption),
   ]).filter(isAllowed);
   const candidateTags = combineEvidence([...directTags, ...findImpliedTags(directTags)]).filter(isAllowed);
-  const tags = selectTags(candidateTags, getPlainTags(meme.mediaType, picture.text !== '').filter(isAllowed));
+  const tags = selectTags(candidateTags, getPlainTags(meme.mediaType, picture, hasCaption).filter(isAllowed));
 
-  const description = await analyzeText(buildDescription(wording.text, picture.format, tags));
+  const description = await analyzeText(
+    compact([
+      wording.text,
+      picture.format?.usedFor,
+      !hasCaption && describePicture(picture.format, tags),
+    ]).join('. '),
+  );
   const relatedWords = findRelatedWords(
-    { description, candidateTags, format: picture.format },
+    { description, candidateTags, picture },
     [picture.text, ...tags.map((tag) => tag.label), ...meme.rejectedLabels].join(' '),
   );
   return {

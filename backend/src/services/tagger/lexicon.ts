@@ -1,3 +1,4 @@
+import { isOneEditApart } from '@quipstash/core/search/matchQuery';
 import { STOP_WORDS } from '@quipstash/core/search/stopWords';
 import { getStem, tokenizeText } from '@quipstash/core/search/tokenize';
 import { once, uniq, uniqBy, zip } from 'es-toolkit';
@@ -9,7 +10,7 @@ import { listVocabularyWords } from './vocabulary';
 /** The frequency rank at which a word's specificity is 0.5. */
 const MEDIAN_SPECIFICITY_RANK = 400;
 /** Rarer words, like proper names, become related words only if the vocabulary has them. */
-const SEARCH_WORD_COUNT = 16_000;
+const SEARCH_WORD_COUNT = 10_000;
 
 export interface LexiconEntry {
   word: string;
@@ -69,4 +70,16 @@ export function computeWordMean(text: string): Vector {
 
 export function isKnownWord(word: string): boolean {
   return getIndexes().byWord.has(word);
+}
+
+/** Tells English wording from a logo, a signature or another language. */
+export function countKnownWords(text: string): number {
+  return tokenizeText(text).filter(
+    (word) => (word.length > 1 && STOP_WORDS.includes(word)) || (word.length > 2 && isKnownWord(word)),
+  ).length;
+}
+
+/** The most frequent known word that is one edit away from `word`. */
+export function findCorrection(word: string): string | undefined {
+  return listEntries().find((entry) => isOneEditApart(word, entry.word))?.word;
 }

@@ -25,6 +25,8 @@ export interface MoodMetadata {
   moods: { label: string; exampleCount: number }[];
   /** The mean sentence embedding of the example captions. */
   captionMean: number[];
+  /** The direction from that mean to the mean of single words. */
+  brevityAxis: number[];
 }
 
 function readVectors(url: URL, dimensionCount: number): Vector[] {
@@ -35,7 +37,9 @@ function readVectors(url: URL, dimensionCount: number): Vector[] {
 }
 
 export const loadTaggerModel = once(() => {
-  const { moods, captionMean } = JSON.parse(readFileSync(MODEL_URLS.moodMetadata, 'utf8')) as MoodMetadata;
+  const { moods, captionMean, brevityAxis } = JSON.parse(
+    readFileSync(MODEL_URLS.moodMetadata, 'utf8'),
+  ) as MoodMetadata;
   return {
     /** Most frequent first; proper names are capitalized. Parallel to `wordVectors`. */
     words: JSON.parse(readFileSync(MODEL_URLS.words, 'utf8')) as string[],
@@ -44,5 +48,6 @@ export const loadTaggerModel = once(() => {
     moodVectors: readVectors(MODEL_URLS.moodVectors, SENTENCE_DIMENSION_COUNT),
     principalAxes: readVectors(MODEL_URLS.principalAxes, SENTENCE_DIMENSION_COUNT),
     captionMean: Float32Array.from(captionMean),
+    brevityAxis: Float32Array.from(brevityAxis),
   };
 });

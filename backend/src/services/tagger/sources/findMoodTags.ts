@@ -1,28 +1,31 @@
 import type { Tag } from '@quipstash/core/models/meme';
 import { sumBy, zip } from 'es-toolkit';
 
-import { hasLatinWord, type AnalyzedText } from '../analyzeText';
+import type { AnalyzedText } from '../analyzeText';
 import { countMatchingCues } from '../cues';
+import { countKnownWords } from '../lexicon';
 import { loadTaggerModel } from '../model';
 import { computeDotProduct } from '../vectorMath';
 import { listConcepts } from '../vocabulary';
 
 const CUE_CONFIDENCE = 0.3;
 const SOFTMAX_SCALE = 5;
+/** Common moods have more examples. Below 1, they do not end up on every meme. */
+const PRIOR_EXPONENT = 0.8;
 /** Turns the probability of being the main mood into that of being one of the moods. */
 const MEAN_MOOD_COUNT = 1.8;
 const MAX_CLASSIFIER_CONFIDENCE = 0.6;
 /** A shorter text says proportionally less about the mood. */
 const RELIABLE_WORD_COUNT = 4;
 
-function classifyMoods({ text, tokens, sentenceVector }: AnalyzedText): Tag[] {
-  if (!hasLatinWord(text)) return [];
+function classifyMoods({ text, sentenceVector }: AnalyzedText): Tag[] {
   const { moods, moodVectors } = loadTaggerModel();
   const scoredMoods = zip(moods, moodVectors).map(([{ label, exampleCount }, vector]) => ({
     label,
-    odds: exampleCount * Math.exp(SOFTMAX_SCALE * computeDotProduct(sentenceVector, vector)),
+    odds:
+      exampleCount ** PRIOR_EXPONENT * Math.exp(SOFTMAX_SCALE * computeDotProduct(sentenceVector, vector)),
   }));
-  const reliability = Math.min(1, tokens.length / RELIABLE_WORD_COUNT);
+  const reliability = Math.min(1, countKnownWords(text) / RELIABLE_WORD_COUNT);
   const factor = (reliability * MEAN_MOOD_COUNT) / sumBy(scoredMoods, ({ odds }) => odds);
   return scoredMoods.map(({ label, odds }) => ({
     label,

@@ -1,5 +1,8 @@
 import type { MediaType, Tag } from '@quipstash/core/models/meme';
 
+import type { PictureEvidence } from '../vision/evidence';
+import { isGenericPerson } from './findPictureTags';
+
 const PLAIN_CONFIDENCE = 0.1;
 const LABELS_BY_MEDIA_TYPE: Record<MediaType, string[]> = {
   image: ['picture', 'still image'],
@@ -7,11 +10,12 @@ const LABELS_BY_MEDIA_TYPE: Record<MediaType, string[]> = {
   video: ['video', 'clip'],
 };
 
-/** Three tags that are true of any such file, for a meme that offers little evidence. */
-export function getPlainTags(mediaType: MediaType, hasText: boolean): Tag[] {
-  return [hasText ? 'caption' : 'wordless', ...LABELS_BY_MEDIA_TYPE[mediaType]].map((label) => ({
-    label,
-    category: 'topic',
-    confidence: PLAIN_CONFIDENCE,
-  }));
+/** Tags that say little but are true, for a meme that offers little evidence. Most informative first. */
+export function getPlainTags(mediaType: MediaType, { objects }: PictureEvidence, hasCaption: boolean): Tag[] {
+  const labels = [
+    ...(objects.some(isGenericPerson) ? ['person'] : []),
+    hasCaption ? 'caption' : 'reaction',
+    ...LABELS_BY_MEDIA_TYPE[mediaType],
+  ];
+  return labels.map((label) => ({ label, category: 'topic', confidence: PLAIN_CONFIDENCE }));
 }
