@@ -8,6 +8,8 @@ import backendPackage from '../package.json' with { type: 'json' };
 
 const BACKEND_DIRECTORY = join(import.meta.dirname, '..');
 const TAGGER_DIRECTORY = join(BACKEND_DIRECTORY, 'src/services/tagger');
+/** `core` is unpublished. For the others, a bundle in the checkout would resolve an older, hoisted version. */
+const INLINED_PACKAGES = ['@quipstash/core', 'lru-cache', 'uuid'] as const;
 
 /**
  * Writes a Firebase project to `outputDirectory`: the functions of `entryPath` with `core` inlined, their
@@ -18,7 +20,7 @@ export async function bundleFunctions(
   outputDirectory: string,
   extraConfig: object = {},
 ): Promise<void> {
-  const dependencies = omit(backendPackage.dependencies, ['@quipstash/core']);
+  const dependencies = omit(backendPackage.dependencies, INLINED_PACKAGES);
   const writeJson = (fileName: string, value: object) =>
     writeFile(join(outputDirectory, fileName), JSON.stringify(value, null, 2));
 
