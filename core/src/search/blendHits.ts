@@ -13,7 +13,7 @@ const STRONG_SIMILARITY = 0.45;
 const WEAK_SIMILARITY = 0.25;
 const MIN_SHARE_OF_MAX_SIMILARITY = 0.75;
 /** What the best local hit adds to its similarity. */
-const LOCAL_SCORE_WEIGHT = 0.45;
+const LOCAL_SCORE_WEIGHT = 0.6;
 
 function getSimilarityFloor(similarDocuments: SimilarDocument[], hasLocalHits: boolean): number {
   if (!hasLocalHits) return STRONG_SIMILARITY;

@@ -8,6 +8,8 @@ export interface Token {
 /** Phrases that must all occur in a text. The data files join them with "+". */
 export type Cue = Token[][];
 
+const NEGATIONS = toTokens('not no never dont isnt wasnt');
+
 export function toTokens(text: string): Token[] {
   return tokenizeText(text).map((word) => ({ word, stem: getStem(word) }));
 }
@@ -28,6 +30,19 @@ function containsPhrase(tokens: Token[], phrase: Token[]): boolean {
   );
 }
 
+function matchesCue(tokens: Token[], cue: Cue): boolean {
+  return cue.every((phrase) => containsPhrase(tokens, phrase));
+}
+
+function isNegated(tokens: Token[], [phrase = []]: Cue): boolean {
+  return NEGATIONS.some((negation) => containsPhrase(tokens, [negation, ...phrase]));
+}
+
 export function countMatchingCues(tokens: Token[], cues: Cue[]): number {
-  return cues.filter((cue) => cue.every((phrase) => containsPhrase(tokens, phrase))).length;
+  return cues.filter((cue) => matchesCue(tokens, cue)).length;
+}
+
+/** Like `countMatchingCues`, but "not happy" does not count for "happy". */
+export function countAffirmedCues(tokens: Token[], cues: Cue[]): number {
+  return cues.filter((cue) => matchesCue(tokens, cue) && !isNegated(tokens, cue)).length;
 }

@@ -8,7 +8,7 @@ import { countMatchingCues, toTokens, type Token } from './cues';
 import { findNearestWords } from './findNearestWords';
 import { findRespellings } from './findRespellings';
 import type { PictureEvidence } from './vision/evidence';
-import { findConcept, listSynonymRules } from './vocabulary';
+import { findConcept, listWordRules } from './vocabulary';
 
 const MAX_RELATED_WORD_COUNT = 110;
 const MIN_WEIGHT = 8;
@@ -18,7 +18,7 @@ const WEIGHTS = {
   formatUse: 45,
   detection: 50,
   association: 50,
-  synonym: 33,
+  wordRule: 33,
   respelling: 45,
   nearest: 30,
 };
@@ -42,9 +42,9 @@ function getAssociations({ label, confidence }: Tag): WeightedText {
   return { text: words.join(' '), weight: WEIGHTS.association * confidence };
 }
 
-function findSynonyms(tokens: Token[]): WeightedText {
-  const rules = listSynonymRules().filter(({ cues }) => countMatchingCues(tokens, cues) > 0);
-  return { text: rules.flatMap(({ words }) => words).join(' '), weight: WEIGHTS.synonym };
+function applyWordRules(tokens: Token[]): WeightedText {
+  const rules = listWordRules().filter(({ cues }) => countMatchingCues(tokens, cues) > 0);
+  return { text: rules.flatMap(({ words }) => words).join(' '), weight: WEIGHTS.wordRule };
 }
 
 function findWeightedNearestWords(description: AnalyzedText): WeightedText[] {
@@ -72,7 +72,7 @@ export function findRelatedWords(
       weight: WEIGHTS.respelling,
     },
     ...candidateTags.map(getAssociations),
-    findSynonyms(description.tokens),
+    applyWordRules(description.tokens),
     ...findWeightedNearestWords(description),
   ];
   const excludedStems = new Set(toTokens(excludedText).map(({ stem }) => stem));

@@ -30,6 +30,7 @@ describe('tags', () => {
   test.each([
     ['Told you so. I was right all along', ['smug', 'being right']],
     ['MY ALARM GOING OFF\nAFTER TWO HOURS OF SLEEP', ['tired', 'waking up', 'sleep']],
+    ['Perfectly balanced, as all things should be', ['marvel', 'smug']],
     ['a creeper blew up my house', ['minecraft', 'gaming']],
   ])('of "%s" include %j', async (text, expectedLabels) => {
     expect(await listLabels({ text })).toEqual(expect.arrayContaining(expectedLabels));
@@ -41,6 +42,10 @@ describe('tags', () => {
 
   test('do not take a shorter form of a cue for the cue', async () => {
     expect(await listLabels({ text: 'nice to meet you' })).not.toContain('meeting');
+  });
+
+  test('ignore a negated mood cue', async () => {
+    expect(await listLabels({ text: 'this invoice is not suspicious' })).not.toContain('suspicious');
   });
 
   test('include the name, topics, situations and moods of a known format', async () => {

@@ -6,6 +6,7 @@ import { analyzeText } from './analyzeText';
 import { findRelatedWords } from './findRelatedWords';
 import { countKnownWords } from './lexicon';
 import { combineEvidence, selectTags } from './mergeTags';
+import { findCatchphraseTags } from './sources/findCatchphraseTags';
 import { findConceptTags } from './sources/findConceptTags';
 import { findImpliedTags } from './sources/findImpliedTags';
 import { findMoodTags } from './sources/findMoodTags';
@@ -38,6 +39,7 @@ export async function interpretMeme(meme: MemeFacts, picture: PictureEvidence): 
   const directTags = combineEvidence([
     ...findConceptTags(wording),
     ...findMoodTags(wording),
+    ...findCatchphraseTags(wording),
     ...findPictureTags(picture, hasCaption),
   ]).filter(isAllowed);
   const candidateTags = combineEvidence([...directTags, ...findImpliedTags(directTags)]).filter(isAllowed);

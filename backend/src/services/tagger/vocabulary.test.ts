@@ -2,7 +2,7 @@ import { tagLabelSchema } from '@quipstash/core/models/meme';
 import { expect, test } from 'vitest';
 
 import { loadTaggerModel } from './model';
-import { findConcept, listConcepts } from './vocabulary';
+import { findConcept, listCatchphrases, listConcepts } from './vocabulary';
 
 function listLabelsWhere(predicate) {
   return listConcepts()
@@ -26,6 +26,11 @@ test('a topic implies only topics, and a situation only moods', () => {
   const hasWrongImplication = ({ category, impliedLabels }) =>
     impliedLabels.some((label) => findConcept(label)?.category !== (category === 'topic' ? 'topic' : 'mood'));
   expect(listLabelsWhere(hasWrongImplication)).toEqual([]);
+});
+
+test('a catchphrase implies only defined labels', () => {
+  const labels = listCatchphrases().flatMap((catchphrase) => catchphrase.labels);
+  expect(labels.filter((label) => !findConcept(label))).toEqual([]);
 });
 
 test('the generated mood vectors cover the moods of the vocabulary', () => {

@@ -14,9 +14,14 @@ export interface Concept {
   impliedLabels: string[];
 }
 
-export interface SynonymRule {
+/** Makes a text with any of `cues` searchable by `words`. */
+interface WordRule {
   cues: Cue[];
   words: string[];
+}
+
+interface Catchphrase extends WordRule {
+  labels: string[];
 }
 
 function readConcepts(fileName: string, category: Concept['category']): Concept[] {
@@ -44,12 +49,26 @@ export function findConcept(label: string): Concept | undefined {
   return getConceptsByLabel().get(label);
 }
 
-export const listSynonymRules = once((): SynonymRule[] =>
-  readTable(getDataUrl('synonyms.txt')).map(([cues = [], words = cues]) => ({
+export const listCatchphrases = once((): Catchphrase[] =>
+  readTable(getDataUrl('catchphrases.txt')).map(([cues = [], labels = [], words = []]) => ({
     cues: cues.map(parseCue),
+    labels,
     words,
   })),
 );
+
+function readWordRules(fileName: string): WordRule[] {
+  return readTable(getDataUrl(fileName)).map(([cues = [], words = cues]) => ({
+    cues: cues.map(parseCue),
+    words,
+  }));
+}
+
+export const listWordRules = once((): WordRule[] => [
+  ...readWordRules('synonyms.txt'),
+  ...readWordRules('associations.txt'),
+  ...listCatchphrases(),
+]);
 
 export function listVocabularyWords(): string[] {
   return listConcepts().flatMap(({ cues, associatedWords }) => [

@@ -2,7 +2,7 @@ import type { Tag } from '@quipstash/core/models/meme';
 import { sumBy, zip } from 'es-toolkit';
 
 import type { AnalyzedText } from '../analyzeText';
-import { countMatchingCues } from '../cues';
+import { countAffirmedCues } from '../cues';
 import { countKnownWords } from '../lexicon';
 import { loadTaggerModel } from '../model';
 import { computeDotProduct } from '../vectorMath';
@@ -40,7 +40,7 @@ function findCuedMoods({ tokens }: AnalyzedText): Tag[] {
     .map(({ label, category, cues }) => ({
       label,
       category,
-      confidence: 1 - (1 - CUE_CONFIDENCE) ** countMatchingCues(tokens, cues),
+      confidence: 1 - (1 - CUE_CONFIDENCE) ** countAffirmedCues(tokens, cues),
     }));
 }
 

@@ -9,6 +9,8 @@ const CAPTIONED_EXPRESSION_FACTOR = 0.25;
 const MIN_CAPTIONED_CONFIDENCE = 0.5;
 /** True of so many memes that they are search terms, not tags. */
 const GENERIC_PERSON_LABELS = ['person', 'man', 'woman'];
+/** Seldom what a meme is about. */
+const PROP_LABELS = ['tie', 'bottle', 'cup', 'chair'];
 
 function getFormatTags({ name, topics, situations, moods }: KnownFormat): Tag[] {
   const toTags = (labels: string[], category: 'topic' | 'situation' | 'mood') =>
@@ -38,7 +40,9 @@ export function findPictureTags(
   return [
     ...(format ? getFormatTags(format) : []),
     ...toScoredTags(
-      objects.filter((object) => isReliable(object) && !isGenericPerson(object)),
+      objects.filter(
+        (object) => isReliable(object) && !isGenericPerson(object) && !PROP_LABELS.includes(object.label),
+      ),
       'topic',
     ),
     ...toScoredTags(actions.filter(isReliable), 'situation'),
