@@ -2,7 +2,7 @@ import type { Tag } from '@quipstash/core/models/meme';
 import { sumBy, zip } from 'es-toolkit';
 
 import type { AnalyzedText } from '../analyzeText';
-import { countAffirmedCues } from '../cues';
+import { countAffirmedCues, countMatchingCues } from '../cues';
 import { countKnownWords } from '../lexicon';
 import { loadTaggerModel } from '../model';
 import { computeDotProduct } from '../vectorMath';
@@ -34,17 +34,17 @@ function classifyMoods({ text, sentenceVector }: AnalyzedText): Tag[] {
   }));
 }
 
-function findCuedMoods({ tokens }: AnalyzedText): Tag[] {
-  return listConcepts()
-    .filter(({ category }) => category === 'mood')
-    .map(({ label, category, cues }) => ({
-      label,
-      category,
-      confidence: 1 - (1 - CUE_CONFIDENCE) ** countAffirmedCues(tokens, cues),
-    }));
-}
-
 /** The moods that the text's phrases signal, and those whose example captions it resembles. */
 export function findMoodTags(text: AnalyzedText): Tag[] {
-  return [...findCuedMoods(text), ...classifyMoods(text)];
+  const matches = listConcepts()
+    .filter(({ category, cues }) => category === 'mood' && countMatchingCues(text.tokens, cues) > 0)
+    .map(({ label, cues }) => ({ label, affirmedCount: countAffirmedCues(text.tokens, cues) }));
+  const cuedTags = matches.map(({ label, affirmedCount }): Tag => ({
+    label,
+    category: 'mood',
+    confidence: 1 - (1 - CUE_CONFIDENCE) ** affirmedCount,
+  }));
+  // The classifier would take "not happy" for "happy".
+  const negatedLabels = matches.filter(({ affirmedCount }) => affirmedCount === 0).map(({ label }) => label);
+  return [...cuedTags, ...classifyMoods(text)].filter(({ label }) => !negatedLabels.includes(label));
 }
