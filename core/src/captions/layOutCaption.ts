@@ -2,7 +2,7 @@ import { MIN_FONT_SIZE, type Layer } from '../models/draft';
 import { clampFrame, type Frame, type Size } from './geometry';
 
 export interface WrappedText extends Size {
-  /** True when a word is wider than the line and had to be split. */
+  /** True when an unbreakable word is wider than the line and had to be split. */
   splitsWord: boolean;
 }
 
@@ -49,11 +49,10 @@ function growBox(box: Size, amount: number, canvas: Size): Size {
  */
 export function layOutCaption(layer: Layer, canvas: Size, wrapText: TextWrapper): CaptionLayout {
   const box = getBoxFrame(layer, canvas);
-  const mustSplitWord = wrapText(MIN_FONT_SIZE, canvas.width).splitsWord;
 
   function fitsInside(bounds: Size, fontSize: number): boolean {
     const { width, height, splitsWord } = wrapText(fontSize, bounds.width);
-    return width <= bounds.width && height <= bounds.height && (mustSplitWord || !splitsWord);
+    return width <= bounds.width && height <= bounds.height && !splitsWord;
   }
 
   const maxFontSize = Math.floor(layer.size);

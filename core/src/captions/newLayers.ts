@@ -6,7 +6,7 @@ import type { TemplateBox } from '../models/template';
 type LayerStyle = Pick<Layer, 'font' | 'fill' | 'stroke' | 'size'>;
 
 const CLASSIC_STYLE: LayerStyle = { font: 'anton', fill: '#FFFFFF', stroke: '#000000', size: 40 };
-const LIGHT_PANEL_STYLE: LayerStyle = { font: 'clean', fill: '#000000', stroke: null, size: 28 };
+const LIGHT_PANEL_STYLE: LayerStyle = { font: 'clean', fill: '#000000', stroke: null, size: 26 };
 
 const TOP_AND_BOTTOM_BOXES: TemplateBox[] = [
   { x: 0.03, y: 0.01, w: 0.94, h: 0.26, isOnLightPanel: false },

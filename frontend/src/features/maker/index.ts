@@ -1,1 +1,2 @@
-export { MakerScreen } from './MakerScreen';
+export { EditorScreen } from './editor/EditorScreen';
+export { MakerScreen } from './sources/MakerScreen';

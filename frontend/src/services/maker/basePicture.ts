@@ -1,9 +1,11 @@
 import type { Size } from '@quipstash/core/captions/geometry';
+import { RefusalError } from '@quipstash/core/errors';
 import type { Composition } from '@quipstash/core/models/draft';
 import { describeMeme, type MediaType, type Meme } from '@quipstash/core/models/meme';
 import type { Template, TemplateBox } from '@quipstash/core/models/template';
 
 import { getMeme } from '../database/memeReads';
+import type { Library } from '../session/library';
 import type { LibraryContext } from '../session/libraryContext';
 import { findTemplate } from '../templates/templateCatalogue';
 
@@ -40,4 +42,21 @@ export async function findBasePicture(
   }
   const meme = await getMeme(context.database, baseId);
   return meme && convertMeme(meme);
+}
+
+/** The encoded file of a still picture, downloaded if necessary. */
+export async function readStillBytes(
+  { mediaCache, platform }: Library,
+  { mediaKey }: BasePicture,
+): Promise<Uint8Array> {
+  const { files, network } = platform;
+  if (!network.getState().isOnline && (await mediaCache.findLocalPath(mediaKey)) === null) {
+    throw new RefusalError(
+      'failed-precondition',
+      "This picture isn't on your phone yet",
+      "Your draft is kept until you're online.",
+    );
+  }
+  const path = await mediaCache.getLocalPath(mediaKey);
+  return files.readBytes(path, 0, (await files.getFileSize(path)) ?? 0);
 }
