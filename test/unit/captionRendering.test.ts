@@ -58,7 +58,10 @@ describe('layout', () => {
     fc.array(word, { maxLength: 80, size: 'max' }).map((words) => words.join(' ')),
     fc.array(word, { maxLength: 30, size: 'max' }).map((words) => words.join('\n')),
     fc.array(word, { maxLength: 30, size: 'max' }).map((words) => words.join('')),
-    fc.string({ unit: 'grapheme', maxLength: 60, size: 'max' }),
+    // Node has no system fonts, and would stack a whole missing-glyph box on a letter for each mark.
+    fc
+      .string({ unit: 'grapheme', maxLength: 60, size: 'max' })
+      .map((value) => value.normalize('NFD').replace(/\p{M}/gu, '')),
   );
   const fraction = fc.integer({ min: 0, max: 100 }).map((percent) => percent / 100);
   const layer = fc

@@ -1,9 +1,10 @@
 import { Image } from 'expo-image';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { Spinner } from '@/components/Spinner';
 import { Thumbnail } from '@/features/meme-grid';
 import { useMediaUri } from '@/services/hooks/useMediaUri';
 import type { BasePicture } from '@/services/maker/basePicture';
@@ -31,9 +32,16 @@ function SilentVideo({ uri, shouldPlay }: { uri: string; shouldPlay: boolean }) 
 
 /** Fills its parent with the picture under the captions. The thumbnail stands in until it has downloaded. */
 export function BaseMedia({ base }: { base: BasePicture }) {
-  const { data: uri } = useMediaUri(base.mediaKey);
+  const { data: uri, isError } = useMediaUri(base.mediaKey);
   const shouldPlay = !useReducedMotion();
-  if (uri === undefined) return <Thumbnail mediaKey={base.thumbKey} />;
+  if (uri === undefined) {
+    return (
+      <View className="flex-1 items-center justify-center">
+        <Thumbnail mediaKey={base.thumbKey} />
+        {!isError && <Spinner />}
+      </View>
+    );
+  }
   if (base.mediaType === 'video') return <SilentVideo uri={uri} shouldPlay={shouldPlay} />;
   return (
     <Image

@@ -11,6 +11,9 @@ import { usePalette } from '@/utils/usePalette';
 
 import type { CanvasLayer } from './useCanvasLayers';
 
+/** About as many characters as one row holds on a small phone. */
+const SINGLE_ROW_LENGTH = 28;
+
 function getWarning({ layer, isOverflowing }: CanvasLayer): string | undefined {
   if (isOverflowing) return 'Too long for this picture. Shorten it.';
   if (layer.text.length >= MAX_CAPTION_LENGTH)
@@ -42,6 +45,7 @@ export function CaptionField({ ref, selected, showsDoneButton }: CaptionFieldPro
         <TextInput
           ref={ref}
           multiline
+          rows={layer.text.includes('\n') || layer.text.length > SINGLE_ROW_LENGTH ? 2 : 1}
           aria-label={`Text ${index + 1}`}
           placeholder="Type a caption"
           value={layer.text}

@@ -69,7 +69,8 @@ export function ExportButtons({ session, base, canvasLayers, onShareQueued }: Ex
   });
 
   function showLibrary(): void {
-    dispatch(showToast('Saved to your library'));
+    // A GIF or video is not ready yet; its pending tile says so.
+    if (base.mediaType === 'image') dispatch(showToast('Saved to your library'));
     router.dismissTo('/');
   }
 

@@ -60,7 +60,7 @@ export function SizeSlider({ selected: { index, fontSize } }: { selected: Canvas
         onValueChange={(size) => dispatch(resizeLayer(index, size, 'resizing'))}
         onSlidingComplete={finishSliding}
         minimumTrackTintColor={palette.fill}
-        maximumTrackTintColor={palette.quiet}
+        maximumTrackTintColor={palette.line}
         thumbTintColor={palette.accent}
         style={{ flex: 1, height: 44 }}
       />

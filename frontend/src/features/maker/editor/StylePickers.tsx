@@ -22,6 +22,7 @@ const CAPTION_COLORS = {
   Purple: '#A855F7',
   Cyan: '#22D3EE',
 };
+const PALE_COLORS = [CAPTION_COLORS.White, CAPTION_COLORS.Yellow, CAPTION_COLORS.Cyan];
 
 export function FontPicker({ selected: { layer, index } }: { selected: CanvasLayer }) {
   const dispatch = useAppDispatch();
@@ -72,15 +73,21 @@ function Swatch({ label, color, isSelected, onPress }: SwatchProps) {
   );
 }
 
+/** The layer's outline, unless it would make text in `newFill` unreadable. */
+function getReadableStroke({ fill, stroke }: Layer, newFill: string): string | null {
+  if (stroke === null) return PALE_COLORS.includes(newFill) ? CAPTION_COLORS.Black : null;
+  return stroke === newFill ? fill : stroke;
+}
+
 export function ColorPicker({ selected: { layer, index } }: { selected: CanvasLayer }) {
   const dispatch = useAppDispatch();
   const [target, setTarget] = useState<'fill' | 'stroke'>('fill');
   const changeFields = (fields: Partial<Layer>) => dispatch(changeLayer({ index, fields }));
 
   function changeColor(color: string): void {
-    if (target === 'stroke') return void changeFields({ stroke: color });
-    // Letters in the color of their outline are unreadable, so the two colors swap.
-    changeFields({ fill: color, stroke: layer.stroke === color ? layer.fill : layer.stroke });
+    changeFields(
+      target === 'fill' ? { fill: color, stroke: getReadableStroke(layer, color) } : { stroke: color },
+    );
   }
 
   return (

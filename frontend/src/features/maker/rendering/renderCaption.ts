@@ -28,7 +28,7 @@ const STROKE_WIDTH = 15;
 /** Room around the lines for the outline, accents and swashes. */
 const HORIZONTAL_PADDING = 32;
 const VERTICAL_PADDING = 24;
-const TALL_ACCENT_PADDING = 46;
+const TALL_ACCENT_PADDING = 54;
 const UNBOUNDED_LINE_WIDTH = 100_000;
 
 /** Letters whose marks are stacked or reach far beyond the line, as in Vietnamese and Latvian. */
