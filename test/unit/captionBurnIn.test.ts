@@ -1,32 +1,27 @@
-import { readFile, stat, writeFile } from 'node:fs/promises';
+import { mkdtemp, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import sharp from 'sharp';
-import { test as baseTest, describe, expect } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { captionGif } from '../../backend/src/services/maker/captionImage';
 import { captionVideo } from '../../backend/src/services/maker/captionVideo';
 import { runFfmpeg } from '../../backend/src/services/media/ffmpeg';
 import { probeMedia } from '../../backend/src/services/media/probeMedia';
 import { isPortableVideo } from '../../backend/src/services/media/videoArguments';
-import { withTemporaryDirectory } from '../../backend/src/services/storage/temporaryFiles';
 import { findColor, OVERLAY_COLOR, renderOverlay } from '../support/captionFixtures';
 
 const TOP_QUARTER = { left: 0, top: 0, right: expect.closeTo(1, 1), bottom: expect.closeTo(0.25, 1) };
 
-const test = baseTest.extend({
-  createTask: ({}, provideFixture) =>
-    withTemporaryDirectory((directory) =>
-      provideFixture(async (extension) => {
-        const overlayPath = join(directory, 'overlay');
-        await writeFile(overlayPath, await renderOverlay({ width: 400, height: 400 }));
-        const [basePath, outputPath] = ['base', 'output'].map((name) =>
-          join(directory, `${name}.${extension}`),
-        );
-        return { basePath, overlayPath, outputPath, timeoutMs: 100_000 };
-      }),
-    ),
-});
+async function createTask(extension) {
+  const directory = await mkdtemp(join(tmpdir(), 'quipstash-burn-in-'));
+  onTestFinished(() => rm(directory, { recursive: true }));
+  const overlayPath = join(directory, 'overlay');
+  await writeFile(overlayPath, await renderOverlay({ width: 400, height: 400 }));
+  const [basePath, outputPath] = ['base', 'output'].map((name) => join(directory, `${name}.${extension}`));
+  return { basePath, overlayPath, outputPath, timeoutMs: 100_000 };
+}
 
 function writeClip(path, filterGraph, outputArguments = []) {
   return runFfmpeg(['-filter_complex', filterGraph, '-t', '1', ...outputArguments, path]);
@@ -38,9 +33,7 @@ async function findCaptionInVideo(path, tolerance) {
 }
 
 describe('captionVideo', () => {
-  test('keeps every frame and the sound, in a format that needs no second encoding', async ({
-    createTask,
-  }) => {
+  test('keeps every frame and the sound, in a format that needs no second encoding', async () => {
     const task = await createTask('mp4');
     await writeClip(task.basePath, 'color=gray:320x240:10;sine');
 
@@ -56,7 +49,7 @@ describe('captionVideo', () => {
     ['BT.601', ['-colorspace', 'bt470bg']],
     ['full-range', ['-pix_fmt', 'yuvj420p']],
     ['untagged', []],
-  ])('keeps the color of a caption on %s video', async ([, colorArguments], { createTask }) => {
+  ])('keeps the color of a caption on %s video', async ([, colorArguments]) => {
     const task = await createTask('mp4');
     await writeClip(task.basePath, 'color=gray:320x240:10', colorArguments);
 
@@ -65,7 +58,7 @@ describe('captionVideo', () => {
     expect(await findCaptionInVideo(task.outputPath, 5)).toMatchObject(TOP_QUARTER);
   });
 
-  test('captions a rotated phone recording upright', async ({ createTask }) => {
+  test('captions a rotated phone recording upright', async () => {
     const task = await createTask('mp4');
     await writeClip(task.outputPath, 'color=gray:320x240:10');
     await runFfmpeg(['-i', task.outputPath, '-c', 'copy', '-metadata:s:v', 'rotate=90', task.basePath]);
@@ -77,7 +70,7 @@ describe('captionVideo', () => {
     expect(await findCaptionInVideo(task.outputPath)).toMatchObject(TOP_QUARTER);
   });
 
-  test('caps the long edge at 2048 pixels', async ({ createTask }) => {
+  test('caps the long edge at 2048 pixels', async () => {
     const task = await createTask('mp4');
     await writeClip(task.basePath, 'color=gray:2560x354:2');
 
@@ -97,7 +90,7 @@ describe('captionGif', () => {
       .toFile(path);
   }
 
-  test('keeps uneven delays and the loop count', async ({ createTask }) => {
+  test('keeps uneven delays and the loop count', async () => {
     const task = await createTask('gif');
     const timing = { delay: [50, 200, 1500], loop: 3 };
     await writeGif(task.basePath, timing);
@@ -107,7 +100,7 @@ describe('captionGif', () => {
     expect(await sharp(task.outputPath).metadata()).toMatchObject({ ...timing, width: 101, height: 77 });
   });
 
-  test("draws a color that the base's palette lacks on every frame", async ({ createTask }) => {
+  test("draws a color that the base's palette lacks on every frame", async () => {
     const task = await createTask('gif');
     await writeGif(task.basePath);
 
@@ -119,7 +112,7 @@ describe('captionGif', () => {
     }
   });
 
-  test('scales down a GIF that would exceed the size limit', async ({ createTask }) => {
+  test('scales down a GIF that would exceed the size limit', async () => {
     const task = await createTask('gif');
     await writeClip(task.basePath, 'color=gray:200x300:10,noise=alls=80:allf=t');
 

@@ -45,7 +45,7 @@ export function CaptionField({ ref, selected, showsDoneButton }: CaptionFieldPro
         <TextInput
           ref={ref}
           multiline
-          rows={layer.text.includes('\n') || layer.text.length > SINGLE_ROW_LENGTH ? 2 : 1}
+          numberOfLines={layer.text.includes('\n') || layer.text.length > SINGLE_ROW_LENGTH ? 2 : 1}
           aria-label={`Text ${index + 1}`}
           placeholder="Type a caption"
           value={layer.text}
