@@ -6,10 +6,11 @@ import sharp, { type Sharp } from 'sharp';
 import { getInputArguments, runFfmpeg } from '../../media/ffmpeg';
 import type { PictureInput } from './evidence';
 
-/** The limit is on the shorter side, so that a very tall screenshot stays legible. */
-const MAX_STILL_SHORT_SIDE = 1280;
+const MAX_STILL_WIDTH = 1600;
+/** High enough for a very tall screenshot to stay legible. */
+const MAX_STILL_HEIGHT = 16_000;
 const MAX_CLIP_SIDE = 960;
-const MAX_FRAME_COUNT = 16;
+const MAX_FRAME_COUNT = 12;
 const MAX_FRAMES_PER_SECOND = 10;
 
 /** An image as interleaved 8-bit RGB. */
@@ -25,7 +26,8 @@ export function openFrame({ pixels, width, height }: Frame): Sharp {
 
 export async function renderFrame(image: Sharp): Promise<Frame> {
   const { data, info } = await image
-    .flatten({ background: 'white' })
+    // Both white and black text on a transparent background stay visible on grey.
+    .flatten({ background: 'darkgrey' })
     .toColourspace('srgb')
     .raw()
     .toBuffer({ resolveWithObject: true });
@@ -34,8 +36,8 @@ export async function renderFrame(image: Sharp): Promise<Frame> {
 
 export function decodeStill(source: string | Buffer): Promise<Frame> {
   return renderFrame(
-    sharp(source).resize(MAX_STILL_SHORT_SIDE, MAX_STILL_SHORT_SIDE, {
-      fit: 'outside',
+    sharp(source).resize(MAX_STILL_WIDTH, MAX_STILL_HEIGHT, {
+      fit: 'inside',
       withoutEnlargement: true,
     }),
   );

@@ -88,8 +88,7 @@ function fitLineBox(region: TextPixel[]): LineBox {
   const upright = encloseRegion(region, 0);
   const oriented = encloseRegion(region, computePrincipalAngle(region));
   const isSlanted =
-    oriented.width >= MIN_ORIENTED_ASPECT_RATIO * oriented.height &&
-    oriented.width * oriented.height < upright.width * upright.height;
+    oriented.width >= MIN_ORIENTED_ASPECT_RATIO * oriented.height && oriented.height < upright.height;
   const box = isSlanted ? oriented : upright;
   const growth = (UNCLIP_RATIO * box.width * box.height) / (box.width + box.height);
   return { ...box, width: box.width + growth, height: box.height + growth };

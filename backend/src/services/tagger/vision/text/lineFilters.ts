@@ -5,11 +5,15 @@ const MIN_CONFIDENCE = 0.6;
 /** For a line without an English word, such as a name, a number or Chinese text. */
 const MIN_UNKNOWN_TEXT_CONFIDENCE = 0.85;
 const MIN_WATERMARK_OVERLAP = 0.6;
-const MIN_WATERMARK_LENGTH = 5;
+const MIN_WATERMARK_LENGTH = 7;
+const CREDIT_MARGIN = 0.1;
+const DOMAIN_NAME = /^([\w-]+\.)+(com|net|org|co|io|tv)$/i;
 
 /** Meme makers, GIF sites and stock photo agencies. */
 const WATERMARKS = [
   'imgflip.com',
+  // In small print, the recognizer reads "fl" as one letter.
+  'imgfip.com',
   'made with mematic',
   'ifunny.co',
   'via 9gag.com',
@@ -51,4 +55,9 @@ export function isWatermark(text: string): boolean {
       measureOverlap(text, watermark) >= MIN_WATERMARK_OVERLAP &&
       (!isPlainEnglish || measureOverlap(watermark, text) === 1),
   );
+}
+
+/** Whether `text` is a bare domain name near the top or bottom edge. `relativeY` runs from 0 to 1. */
+export function isSiteCredit(text: string, relativeY: number): boolean {
+  return DOMAIN_NAME.test(text) && Math.min(relativeY, 1 - relativeY) <= CREDIT_MARGIN;
 }

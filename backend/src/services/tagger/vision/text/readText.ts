@@ -2,7 +2,7 @@ import type { Frame } from '../frames';
 import { detectLines } from './detectLines';
 import { insertSpaces } from './insertSpaces';
 import type { LineBox } from './lineBoxes';
-import { isNoise, isWatermark } from './lineFilters';
+import { isNoise, isSiteCredit, isWatermark } from './lineFilters';
 import { sortInReadingOrder } from './readingOrder';
 import { recognizeLine } from './recognizeLine';
 import { measureOverlap } from './textOverlap';
@@ -16,7 +16,9 @@ async function readFrameLines(frame: Frame): Promise<string[]> {
   for (const box of (await detectLines(frame)).slice(0, MAX_LINES_PER_FRAME)) {
     const { characters, confidence } = await recognizeLine(frame, box);
     const text = insertSpaces(characters);
-    if (!isNoise(text, confidence) && !isWatermark(text)) lines.push({ box, text });
+    if (isNoise(text, confidence) || isWatermark(text) || isSiteCredit(text, box.centerY / frame.height))
+      continue;
+    lines.push({ box, text });
   }
   return sortInReadingOrder(lines).map(({ text }) => text);
 }

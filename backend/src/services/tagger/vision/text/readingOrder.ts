@@ -11,6 +11,11 @@ interface Line {
   box: LineBox;
 }
 
+interface VerticalExtent {
+  top: number;
+  bottom: number;
+}
+
 /** The centre of `box` on axes that are rotated by `angle`. */
 function rotateCenter({ centerX, centerY }: LineBox, angle: number): { x: number; y: number } {
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
@@ -36,6 +41,10 @@ function groupParagraphs<T extends Line>(lines: T[]): T[][] {
   return paragraphs;
 }
 
+function areInSameRow(upper: VerticalExtent, lower: VerticalExtent): boolean {
+  return upper.bottom - lower.top > Math.min(upper.bottom - upper.top, lower.bottom - lower.top) / 2;
+}
+
 /** Orders `groups` in rows from top to bottom, and each row from left to right, on axes rotated by `angle`. */
 function sortGroups<T extends Line>(groups: T[][], angle: number): T[][] {
   const extents = groups.map((group) => ({
@@ -45,13 +54,10 @@ function sortGroups<T extends Line>(groups: T[][], angle: number): T[][] {
     bottom: Math.max(...group.map(({ box }) => rotateCenter(box, angle).y + box.height / 2)),
   }));
   const rows: (typeof extents)[] = [];
-  let rowMiddle = -Infinity;
   for (const extent of sortBy(extents, ['top'])) {
-    if (extent.top > rowMiddle) {
-      rows.push([]);
-      rowMiddle = (extent.top + extent.bottom) / 2;
-    }
-    rows.at(-1)?.push(extent);
+    const row = rows.at(-1);
+    if (row?.[0] && areInSameRow(row[0], extent)) row.push(extent);
+    else rows.push([extent]);
   }
   return rows.flatMap((row) => sortBy(row, ['x'])).map(({ group }) => group);
 }

@@ -5,8 +5,9 @@ import { once, sumBy } from 'es-toolkit';
 import { INTERNET_WORDS } from './internetWords';
 
 const INTERNET_WORD_COST = 9;
-const UNKNOWN_WORD_COST = 10;
-const UNKNOWN_LETTER_COST = 2;
+const UNKNOWN_WORD_COST = 14;
+/** Multiplies the squared length: a short unknown run is probably a name, and a long one is several words. */
+const UNKNOWN_LENGTH_COST = 0.2;
 /** SUBTLEX counts these endings as words of their own. */
 const CONTRACTION_ENDING = /'(s|d|m|re|ve|ll)$|(?<=..n)'t$/;
 /** A lone "l" stays a word, because it is how the recognizer often reads "I". */
@@ -36,5 +37,5 @@ export function isKnownWord(word: string): boolean {
 
 /** The negative natural logarithm of the frequency of `word` in English. */
 export function getWordCost(word: string): number {
-  return findKnownWordCost(word) ?? UNKNOWN_WORD_COST + UNKNOWN_LETTER_COST * word.length;
+  return findKnownWordCost(word) ?? UNKNOWN_WORD_COST + UNKNOWN_LENGTH_COST * word.length ** 2;
 }
