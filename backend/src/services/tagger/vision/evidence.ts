@@ -20,7 +20,7 @@ export interface KnownFormat {
 export interface ScoredLabel {
   /** Lower case, in the words that people search with. */
   label: string;
-  /** From 0 to 1: an estimate of the probability that the label is true. */
+  /** From 0 to 1: a rough probability that the label is true. Below 0.5 it is only a hint for search. */
   confidence: number;
 }
 
@@ -31,8 +31,8 @@ export interface PictureEvidence {
   format: KnownFormat | null;
   /** Who and what is in the picture, such as "cat" or "woman". */
   objects: ScoredLabel[];
-  /** The moods that faces and gestures express, such as "happy". */
+  /** The moods that faces express, such as "happy". */
   expressions: ScoredLabel[];
-  /** What people visibly do, such as "smiling" or "facepalm". */
+  /** What people visibly do, such as "smiling" or "yelling". */
   actions: ScoredLabel[];
 }

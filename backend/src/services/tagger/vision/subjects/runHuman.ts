@@ -1,7 +1,7 @@
 import { once as waitForEvent } from 'node:events';
 import { Worker } from 'node:worker_threads';
 
-import type { Config, Result } from '@vladmandic/human';
+import type { Config, FaceResult, ObjectResult } from '@vladmandic/human';
 import { Mutex } from 'es-toolkit';
 
 import { type Frame, openFrame, renderFrame } from '../frames';
@@ -14,34 +14,43 @@ const BASE_CONFIG: Partial<Config> = {
   filter: { enabled: false },
   gesture: { enabled: false },
   body: { enabled: false },
+  hand: { enabled: false },
   face: {
-    detector: { maxDetected: 3, minConfidence: 0.3 },
+    // Below this confidence, most faces are drawings or animals, whose expressions the models misread.
+    detector: { maxDetected: 3, minConfidence: 0.75 },
     iris: { enabled: false },
     emotion: { minConfidence: 0 },
   },
-  hand: { maxDetected: 2, minConfidence: 0.2 },
   object: { enabled: true, minConfidence: 0.3 },
 };
 
-export type Detector = 'face' | 'emotion' | 'description' | 'hand' | 'object';
-export type Detections = Pick<Result, 'face' | 'hand' | 'object'>;
+export type Expression = 'neutral' | 'happy' | 'sad' | 'angry' | 'fearful' | 'disgusted' | 'surprised';
+
+export interface Face extends FaceResult {
+  /** The probabilities from face-api's classifier. */
+  expression: Record<Expression, number>;
+}
+
+export interface Detections {
+  faces: Face[];
+  objects: ObjectResult[];
+}
 
 const mutex = new Mutex();
 let worker: Worker | undefined;
 
 /**
- * Runs `detectors` of the Human library on `frame`, padded to a square so that nothing is stretched.
+ * Detects the faces in `frame` with their expressions. `isKeyFrame` adds the slower models: age, gender and objects.
  *
- * Human has its own thread, which uses the second CPU. It also cannot share globals with the embedding
+ * The Human library has its own thread, which uses the second CPU. It also cannot share globals with the embedding
  * model: that brings an older TensorFlow.js, whose backend lacks a kernel of the object detector.
  */
-export async function runHuman(frame: Frame, detectors: Detector[]): Promise<Detections> {
+export async function runHuman(frame: Frame, isKeyFrame: boolean): Promise<Detections> {
+  // The object detector would stretch any other shape.
   const square = await renderFrame(openFrame(frame).resize(INPUT_SIDE, INPUT_SIDE, { fit: 'contain' }));
-  const getSwitch = (detector: Detector) => ({ enabled: detectors.includes(detector) });
   const config: Partial<Config> = {
-    face: { ...getSwitch('face'), emotion: getSwitch('emotion'), description: getSwitch('description') },
-    hand: getSwitch('hand'),
-    object: getSwitch('object'),
+    face: { description: { enabled: isKeyFrame } },
+    object: { enabled: isKeyFrame },
   };
   await mutex.acquire();
   try {
