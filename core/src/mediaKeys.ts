@@ -1,3 +1,13 @@
+import { uniq } from 'es-toolkit';
+
+import type { Meme } from './models/meme';
+
+export type MediaKeys = Pick<Meme, 'mediaKey' | 'thumbKey' | 'sendKey'>;
+
+export function getMemeMediaKeys({ mediaKey, thumbKey, sendKey }: MediaKeys): string[] {
+  return uniq([mediaKey, thumbKey, sendKey]);
+}
+
 export function getUserMediaPrefix(userId: string): string {
   return `users/${userId}/media`;
 }

@@ -7,7 +7,7 @@ import { createCollection } from '@/services/outbox/edits';
 import { findUser } from '../../backend/src/models/users';
 import { startClosingAccount } from '../../backend/src/services/accounts/closeAccount';
 import { callDevTools } from '../../dev/shared/devTools';
-import { callRawEndpoint, createDevice, saveCard } from '../support/api';
+import { callRawEndpoint, createDevice, createSignedOutDevice, saveCard } from '../support/api';
 import { createAddress, getBackendContext, getContextWithLostTasks } from '../support/backend';
 import { renderPattern } from '../support/patternImage';
 import { ports } from '../support/testSettings';
@@ -92,4 +92,25 @@ test("the account's other device signs out by itself", async () => {
   await phone.session.deleteAccount();
 
   await expect.poll(() => tablet.session.getState().status).toBe('signedOut');
+});
+
+test('signing out of a device account purges it', async () => {
+  getBackendContext();
+  const device = createSignedOutDevice();
+  await device.session.signInAsDevice();
+  const { userId } = device.library;
+
+  await device.session.discardDeviceAccount();
+
+  await expect.poll(() => findUser(userId)).toBeUndefined();
+});
+
+test('an account with an email is not discarded by a device that believes it has none', async () => {
+  getBackendContext();
+  const device = await createDevice();
+  const { userId } = device.library;
+
+  await device.session.discardDeviceAccount();
+
+  expect(await findUser(userId)).toMatchObject({ status: 'active' });
 });

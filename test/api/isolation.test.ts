@@ -120,6 +120,7 @@ test.each([
   ['accounts.open', null],
   ['accounts.linkAddress', { address: 'someone@example.com', code: '123456' }],
   ['accounts.delete', null],
+  ['accounts.discardDeviceAccount', null],
 ])('%s refuses a signed-out caller', async (endpoint, input) => {
   expect((await callRawEndpoint(endpoint, input)).error.status).toBe('UNAUTHENTICATED');
 });

@@ -1,5 +1,6 @@
 import {
   deleteAccountEndpoint,
+  discardDeviceAccountEndpoint,
   getSignInOptionsEndpoint,
   linkAddressEndpoint,
   openAccountEndpoint,
@@ -7,7 +8,7 @@ import {
   verifyCodeEndpoint,
 } from '@quipstash/core/api/accounts';
 
-import { startClosingAccount } from '../services/accounts/closeAccount';
+import { discardDeviceAccount, startClosingAccount } from '../services/accounts/closeAccount';
 import { linkAddress } from '../services/accounts/linkAddress';
 import { openAccount, signInWithCode } from '../services/accounts/signIn';
 import { sendSignInCode } from '../services/accounts/signInCodes';
@@ -30,4 +31,5 @@ export const accountRoutes = [
     customToken: await linkAddress(context, user, input, caller.ipAddress),
   })),
   defineUserRoute(deleteAccountEndpoint, ({ context, user }) => startClosingAccount(context, user.id, null)),
+  defineUserRoute(discardDeviceAccountEndpoint, ({ context, user }) => discardDeviceAccount(context, user)),
 ];

@@ -61,3 +61,9 @@ export const linkAddressEndpoint = defineEndpoint('accounts.linkAddress', {
 });
 
 export const deleteAccountEndpoint = defineEndpoint('accounts.delete', { input: z.null(), output: z.null() });
+
+/** Deletes the caller's account if it has no sign-in address, and otherwise does nothing. */
+export const discardDeviceAccountEndpoint = defineEndpoint('accounts.discardDeviceAccount', {
+  input: z.null(),
+  output: z.null(),
+});

@@ -18,3 +18,8 @@ export const userSchema = z.object({
   createdAt: timestampSchema,
 });
 export type User = z.infer<typeof userSchema>;
+
+/** Null for a device account. */
+export function getSignInAddress(user: User): string | null {
+  return user.email ?? user.phoneNumber;
+}

@@ -1,4 +1,5 @@
 import { getUserMediaPrefix } from '@quipstash/core/mediaKeys';
+import { getSignInAddress, type User } from '@quipstash/core/models/user';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
@@ -16,6 +17,11 @@ export async function startClosingAccount(
 ): Promise<void> {
   await commitChanges(userId, (changes) => changes.updateUser({ status: 'closing', mergeTargetId }));
   await context.taskQueue.enqueueTask('closeAccount', { userId });
+}
+
+/** Nobody can open a device account after its sign-out. Deleting it also frees its subscription for a restore. */
+export async function discardDeviceAccount(context: BackendContext, user: User): Promise<void> {
+  if (getSignInAddress(user) === null) await startClosingAccount(context, user.id, null);
 }
 
 async function purgeAccount(context: BackendContext, userId: string): Promise<void> {

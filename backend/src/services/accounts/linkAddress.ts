@@ -1,5 +1,6 @@
 import type { CodeAttempt } from '@quipstash/core/api/accounts';
 import { RefusalError } from '@quipstash/core/errors';
+import { getSignInAddress } from '@quipstash/core/models/user';
 import { getAuth } from 'firebase-admin/auth';
 
 import type { BackendContext } from '../../context';
@@ -16,7 +17,7 @@ export async function linkAddress(
   attempt: CodeAttempt,
   ipAddress: string,
 ): Promise<string> {
-  if (user.email !== null || user.phoneNumber !== null) {
+  if (getSignInAddress(user) !== null) {
     throw new RefusalError('failed-precondition', 'This account already has a sign-in address');
   }
   await consumeSignInCode(context, attempt, ipAddress);

@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 
-import { getMediaFileName, getUserMediaKey } from '@quipstash/core/mediaKeys';
+import { getMediaFileName, getMemeMediaKeys, getUserMediaKey } from '@quipstash/core/mediaKeys';
 import { uniqBy } from 'es-toolkit';
 
 import type { BackendContext } from '../../context';
@@ -10,7 +10,6 @@ import { findEmbedding, putEmbedding } from '../../models/embeddings';
 import { getFingerprintReference } from '../../models/fingerprints';
 import { getQueryData, getSyncedCollection } from '../../models/references';
 import { moveEntitlements } from '../billing/moveEntitlements';
-import { getMemeMediaKeys } from '../imports/memeMedia';
 import { getUploadParts } from '../imports/uploadParts';
 import { createCollection, resolveCollectionId } from '../sync/collectionEdits';
 import { enqueueStagedTasks } from '../sync/enqueueStagedTasks';

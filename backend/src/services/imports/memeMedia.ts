@@ -1,18 +1,12 @@
 import { readFile } from 'node:fs/promises';
 
-import { getUserMediaKey } from '@quipstash/core/mediaKeys';
+import { getMemeMediaKeys, getUserMediaKey, type MediaKeys } from '@quipstash/core/mediaKeys';
 import type { Meme } from '@quipstash/core/models/meme';
-import { uniq } from 'es-toolkit';
 
 import type { MediaFile, NormalizedMedia } from '../media/normalizeMedia';
 import type { MediaStore } from '../storage/mediaStore';
 
-type MediaKeys = Pick<Meme, 'mediaKey' | 'thumbKey' | 'sendKey'>;
 export type StoredMemeMedia = MediaKeys & Pick<Meme, 'sizeBytes' | 'sendSizeBytes'> & { storedBytes: number };
-
-export function getMemeMediaKeys({ mediaKey, thumbKey, sendKey }: MediaKeys): string[] {
-  return uniq([mediaKey, thumbKey, sendKey]);
-}
 
 export async function deleteMemeMedia(mediaStore: MediaStore, keys: MediaKeys): Promise<void> {
   await Promise.all(getMemeMediaKeys(keys).map((key) => mediaStore.delete(key)));

@@ -1,3 +1,4 @@
+import { getSignInAddress } from '@quipstash/core/models/user';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
@@ -18,12 +19,13 @@ export function AccountCard() {
   const { data: user } = useUser();
   const [dialog, setDialog] = useState<'signOut' | 'delete' | null>(null);
   const closeDialog = () => setDialog(null);
-  const address = user?.email ?? user?.phoneNumber ?? null;
+  const address = user ? getSignInAddress(user) : null;
+  const isDeviceAccount = Boolean(user) && address === null;
 
   return (
     <Card className="py-1">
       {address !== null && <ListRow icon={user?.email ? 'mail' : 'call'} label={address} />}
-      {user && address === null && (
+      {isDeviceAccount && (
         <ListRow
           icon="mail"
           label="Add an email"
@@ -33,7 +35,7 @@ export function AccountCard() {
       )}
       <ListRow icon="logout" label="Sign out" onPress={() => setDialog('signOut')} />
       <ListRow icon="delete-outline" label="Delete account" onPress={() => setDialog('delete')} />
-      {dialog === 'signOut' && <SignOutDialog hasAddress={address !== null} onClose={closeDialog} />}
+      {dialog === 'signOut' && <SignOutDialog isDeviceAccount={isDeviceAccount} onClose={closeDialog} />}
       {dialog === 'delete' && (
         <ConfirmDialog
           title="Delete your account?"

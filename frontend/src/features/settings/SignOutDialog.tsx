@@ -4,9 +4,11 @@ import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { useLibrary, useSession } from '@/services/hooks/contexts';
 import { countUnsentItems } from '@/services/outbox/countUnsentItems';
 
-function getWarning(hasAddress: boolean, unsentCount: number | undefined): string {
-  if (!hasAddress)
-    return 'This library has no email, so you could never open it again. To keep your memes, cancel and add an email first.';
+const DEVICE_ACCOUNT_WARNING =
+  'This library has no email, so signing out deletes it for good. To keep your memes, cancel and add an email first.\n\n' +
+  'A Pro subscription keeps running until you cancel it in the store.';
+
+function describeUnsentItems(unsentCount: number | undefined): string {
   if (unsentCount === 0)
     return 'Your memes leave this phone and its keyboard. They come back when you sign in again.';
   const subject =
@@ -14,8 +16,8 @@ function getWarning(hasAddress: boolean, unsentCount: number | undefined): strin
   return `${subject} reached your library yet and will be lost. To avoid that, cancel and sign out once you're online.`;
 }
 
-export function SignOutDialog({ hasAddress, onClose }: { hasAddress: boolean; onClose(): void }) {
-  const { signOut } = useSession();
+export function SignOutDialog({ isDeviceAccount, onClose }: { isDeviceAccount: boolean; onClose(): void }) {
+  const { signOut, discardDeviceAccount } = useSession();
   const library = useLibrary();
   const unsent = useQuery({
     queryKey: ['saves', 'unsentCount'],
@@ -23,13 +25,12 @@ export function SignOutDialog({ hasAddress, onClose }: { hasAddress: boolean; on
     gcTime: 0,
   });
   if (unsent.isPending) return null;
-  const isLossless = hasAddress && unsent.data === 0;
   return (
     <ConfirmDialog
       title="Sign out?"
-      message={getWarning(hasAddress, unsent.data)}
-      confirmLabel={isLossless ? 'Sign out' : 'Sign out anyway'}
-      onConfirm={signOut}
+      message={isDeviceAccount ? DEVICE_ACCOUNT_WARNING : describeUnsentItems(unsent.data)}
+      confirmLabel={!isDeviceAccount && unsent.data === 0 ? 'Sign out' : 'Sign out anyway'}
+      onConfirm={isDeviceAccount ? discardDeviceAccount : signOut}
       onClose={onClose}
     />
   );

@@ -1,3 +1,4 @@
+import { getSignInAddress } from '@quipstash/core/models/user';
 import { Redirect } from 'expo-router';
 
 import { AppText } from '@/components/AppText';
@@ -11,7 +12,7 @@ import { CodeFlow } from './CodeFlow';
 export function AddEmailScreen() {
   const { linkAddress } = useSession();
   const { data: user } = useUser();
-  if (user && (user.email ?? user.phoneNumber)) return <Redirect href="/settings" />;
+  if (user && getSignInAddress(user) !== null) return <Redirect href="/settings" />;
   return (
     <Screen>
       <StackHeader title="Add an email" />

@@ -6,6 +6,7 @@ import DataLoader from 'dataloader';
 import { limitAsync } from 'es-toolkit';
 
 import { isOutboxPath } from '../outbox/outboxFiles';
+import type { FileStore } from '../platform/fileStore';
 import { assertLibraryIsOpen, type LibraryContext } from '../session/libraryContext';
 import { requestMedia } from './requestMedia';
 
@@ -24,6 +25,10 @@ export interface MediaCache {
   getLocalPath(key: string): Promise<string>;
   /** Downloads the media to `path`, which appears only when it is complete. */
   downloadMedia(key: string, path: string): Promise<void>;
+}
+
+export async function removeCachedMedia(files: FileStore, keys: string[]): Promise<void> {
+  for (const key of keys) await files.removePath(`${CACHE_DIRECTORY}/${getMediaFileName(key)}`);
 }
 
 async function downloadRanges(context: LibraryContext, url: string, path: string): Promise<void> {

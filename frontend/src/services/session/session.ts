@@ -1,11 +1,13 @@
 import {
   deleteAccountEndpoint,
+  discardDeviceAccountEndpoint,
   linkAddressEndpoint,
   openAccountEndpoint,
   verifyCodeEndpoint,
   type CodeAttempt,
 } from '@quipstash/core/api/accounts';
 import { RefusalError } from '@quipstash/core/errors';
+import { withTimeout } from 'es-toolkit';
 import { createNanoEvents } from 'nanoevents';
 
 import { createSerialRunner } from '@/utils/serialRunner';
@@ -14,6 +16,8 @@ import { getProperty, setProperty } from '../database/properties';
 import type { HeadlessPlatform } from '../platform/platform';
 import { startLibrary, type Library } from './library';
 import { openUserDatabase, wipeLocalData, wipeSharedData, type SignInMethod } from './localData';
+
+const DISCARD_TIMEOUT_MS = 10_000;
 
 export type SessionState =
   | { status: 'loading' | 'signedOut' }
@@ -31,6 +35,8 @@ export interface Session {
   linkAddress(attempt: CodeAttempt): Promise<void>;
   /** Removes everything of the user from the device, including unsent saves. */
   signOut(): Promise<void>;
+  /** Signs out and, if the server can be reached, deletes the account, which nobody could open again. */
+  discardDeviceAccount(): Promise<void>;
   deleteAccount(): Promise<void>;
 }
 
@@ -137,6 +143,13 @@ export function createSession(platform: HeadlessPlatform): Session {
     await openLibrary(userId, { type: 'code', address: attempt.address });
   }
 
+  async function discardDeviceAccount(): Promise<void> {
+    await withTimeout(() => api.call(discardDeviceAccountEndpoint, null), DISCARD_TIMEOUT_MS).catch(
+      platform.logError,
+    );
+    await signOut();
+  }
+
   async function deleteAccount(): Promise<void> {
     await api.call(deleteAccountEndpoint, null);
     await signOut();
@@ -150,6 +163,7 @@ export function createSession(platform: HeadlessPlatform): Session {
     signInAsDevice: () => runSerially(signInAsDevice),
     linkAddress: (attempt) => runSerially(() => linkAddress(attempt)),
     signOut: () => runSerially(signOut),
+    discardDeviceAccount: () => runSerially(discardDeviceAccount),
     deleteAccount: () => runSerially(deleteAccount),
   };
 }

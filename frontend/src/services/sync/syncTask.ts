@@ -5,6 +5,7 @@ import {
   pushEditsEndpoint,
   type ChangePage,
 } from '@quipstash/core/api/sync';
+import { getMemeMediaKeys } from '@quipstash/core/mediaKeys';
 import type { Edit } from '@quipstash/core/sync/edits';
 import { chunk, once } from 'es-toolkit';
 
@@ -13,6 +14,7 @@ import { isJobFinished, putCollections, putImportJobs } from '../database/entity
 import { putMemes, reapplyMemeEdits } from '../database/memeWrites';
 import { getProperty, setProperty } from '../database/properties';
 import { deleteSaves, setSaveStatus } from '../database/saveRows';
+import { removeCachedMedia } from '../media/mediaCache';
 import { removeSaveFiles } from '../outbox/outboxFiles';
 import { assertLibraryIsOpen, type LibraryContext } from '../session/libraryContext';
 import { createRetryingTask, type RetryingTask } from '../session/retryingTask';
@@ -48,6 +50,10 @@ async function applyPage(
   if (page.memes.length + page.importJobs.length + confirmedEdits.length > 0) events.emit('change', 'saves');
   if (uploadingJobIds.length > 0) events.emit('savesQueued');
   await removeSaveFiles(platform.files, finishedSaves);
+  await removeCachedMedia(
+    platform.files,
+    page.memes.filter((meme) => meme.deleted).flatMap(getMemeMediaKeys),
+  );
 }
 
 async function pushAndPull(context: LibraryContext): Promise<void> {
