@@ -62,14 +62,15 @@ describe('tags', () => {
     expect((await listLabels(picture)).slice(0, 2)).toEqual(['cat', 'shocked']);
   });
 
-  test.each(['', 'xqzt vbnk', '今天天气很好'])(
-    'are plain and unconfident for the text "%s"',
-    async (text) => {
-      expect((await interpretEvidence({ text }, { mediaType: 'gif' })).tags).toEqual(
-        ['reaction', 'gif', 'animated'].map((label) => ({ label, category: 'topic', confidence: 0.1 })),
-      );
-    },
-  );
+  test.each([
+    ['', 'reaction'],
+    ['xqzt vbnk', 'reaction'],
+    ['今天天气很好', 'caption'],
+  ])('are plain and unconfident for the text "%s"', async (text, firstLabel) => {
+    expect((await interpretEvidence({ text }, { mediaType: 'gif' })).tags).toEqual(
+      [firstLabel, 'gif', 'animated'].map((label) => ({ label, category: 'topic', confidence: 0.1 })),
+    );
+  });
 
   test('are at most 12, most confident first', async () => {
     const { tags } = await interpretEvidence({
@@ -104,6 +105,12 @@ describe('related words', () => {
 
   test('omit a rejected label', async () => {
     expect(await listRelatedWords({ text: 'my kitten' }, { rejectedLabels: ['cat'] })).not.toContain('cat');
+  });
+
+  test('contain no slur', async () => {
+    expect((await listRelatedWords({ text: 'proud to be gay and lesbian' })).join(' ')).not.toMatch(
+      /fag|dyke/,
+    );
   });
 
   test('are empty without evidence', async () => {

@@ -15,6 +15,8 @@ import { getPlainTags } from './sources/getPlainTags';
 import type { KnownFormat, PictureEvidence } from './vision/evidence';
 
 const MIN_DESCRIBED_CONFIDENCE = 0.3;
+/** Letters of a script such as Chinese. */
+const CASELESS_WORD = /\p{Lo}{3}/u;
 
 export interface MemeFacts extends Pick<Meme, 'mediaType' | 'title' | 'rejectedLabels'> {
   /** The captions of a made meme. */
@@ -34,7 +36,7 @@ function describePicture(format: KnownFormat | null, tags: Tag[]): string {
 /** Turns what is known about a meme into its tags, related words and vector. */
 export async function interpretMeme(meme: MemeFacts, picture: PictureEvidence): Promise<MemeInterpretation> {
   const isAllowed = (tag: Tag) => !meme.rejectedLabels.includes(tag.label);
-  const hasCaption = countKnownWords(picture.text) > 0;
+  const hasCaption = countKnownWords(picture.text) > 0 || CASELESS_WORD.test(picture.text);
   const wording = await analyzeText(compact([meme.title, meme.captionText, picture.text]).join('\n'));
   const directTags = combineEvidence([
     ...findConceptTags(wording),

@@ -3,6 +3,7 @@ import { STOP_WORDS } from '@quipstash/core/search/stopWords';
 import { getStem, tokenizeText } from '@quipstash/core/search/tokenize';
 import { once, uniq, uniqBy, zip } from 'es-toolkit';
 
+import { getDataUrl, readTable } from './dataFiles';
 import { loadTaggerModel, WORD_DIMENSION_COUNT } from './model';
 import { addScaledVector, normalizeVector, type Vector } from './vectorMath';
 import { listVocabularyWords } from './vocabulary';
@@ -47,12 +48,13 @@ const getIndexes = once(() => ({
 }));
 
 /** The words that can be a meme's related words, one per stem. */
-export const listSearchWords = once(() =>
-  uniqBy(
-    listEntries().filter((entry) => entry.isSearchWord),
+export const listSearchWords = once(() => {
+  const blockedStems = new Set(readTable(getDataUrl('blocked-words.txt')).flat(2).map(getStem));
+  return uniqBy(
+    listEntries().filter((entry) => entry.isSearchWord && !blockedStems.has(entry.stem)),
     (entry) => entry.stem,
-  ),
-);
+  );
+});
 
 /** The distinct content words of `text` that have a vector. */
 export function findLexiconEntries(text: string): LexiconEntry[] {
