@@ -5,6 +5,7 @@ import { execa, ExecaError } from 'execa';
 import { throwDamagedRefusal } from './mediaRefusals';
 
 const TIMEOUT_MS = 400_000;
+const MISSING_COMPONENT_PATTERN = /No such filter|Unknown encoder/;
 
 /** Restricts an input to a local file of an expected format, so that a playlist cannot name other files or URLs. */
 export function getInputArguments(path: string): string[] {
@@ -28,12 +29,13 @@ export async function runFfmpeg(args: string[], timeoutMs = TIMEOUT_MS): Promise
 }
 
 /**
- * The rejection handler for ffmpeg or ffprobe reading a user's file. A process that could not start or was
- * killed has no `exitCode`; that is not the file's fault, so its error is rethrown and the task is retried.
+ * The rejection handler for ffmpeg or ffprobe reading a user's file. It rethrows what is not the file's fault:
+ * a process that could not start or was killed, which has no `exitCode`, and a build that lacks a component.
  */
 export function throwFfmpegRefusal(error: unknown): never {
-  if (error instanceof ExecaError && error.timedOut)
+  if (!(error instanceof ExecaError)) throw error;
+  if (error.timedOut)
     throw new RefusalError('invalid-argument', TOO_LARGE_MESSAGE, 'This file takes too long to convert.');
-  if (error instanceof ExecaError && error.exitCode !== undefined) throwDamagedRefusal(error);
-  throw error;
+  if (error.exitCode === undefined || MISSING_COMPONENT_PATTERN.test(error.message)) throw error;
+  throwDamagedRefusal(error);
 }
