@@ -78,6 +78,7 @@ test('acceptance 12: a deleted meme leaves the Library, its collection and the k
   await app.getButton('Delete meme').click();
   await app.getButton('Delete', app.dialog).click();
 
+  await expect(app.memeTiles).toHaveCount(1);
   await expect(app.memeTiles).toHaveAccessibleName(/told you so/i);
   await app.openTab('Collections');
   await expect(page.getByText('0 memes')).toBeVisible();
