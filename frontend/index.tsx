@@ -1,7 +1,5 @@
 import { registerRootComponent } from 'expo';
 import { initializeApp } from 'firebase/app';
-import { getFirestore } from 'firebase/firestore';
-import { getFunctions } from 'firebase/functions';
 
 import { QuipstashApp } from '@/QuipstashApp';
 import { createSession } from '@/services/session/session';
@@ -13,11 +11,7 @@ import { readFirebaseConfig } from './adapters/firebaseConfig';
 import { createFirebaseServer } from './adapters/firebaseServer';
 
 const app = initializeApp(readFirebaseConfig());
-const server = createFirebaseServer({
-  auth: initializeDeviceAuth(app),
-  firestore: getFirestore(app),
-  functions: getFunctions(app),
-});
+const server = createFirebaseServer(app, initializeDeviceAuth(app));
 const platform = createDevicePlatform(server);
 const session = createSession(platform);
 

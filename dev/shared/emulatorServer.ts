@@ -1,6 +1,7 @@
 import { initializeApp, type FirebaseApp } from 'firebase/app';
 import { connectAuthEmulator, type Auth } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import * as firestoreLite from 'firebase/firestore/lite';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 
 import type { Server } from '@/services/platform/server';
@@ -15,9 +16,10 @@ export function createEmulatorServer(
   appName?: string,
 ): { server: Server; app: FirebaseApp } {
   const app = initializeApp({ projectId: PROJECT_ID, apiKey: 'emulator' }, appName);
-  const services = { auth: createAuth(app), firestore: getFirestore(app), functions: getFunctions(app) };
-  connectAuthEmulator(services.auth, getOrigin(ports.auth), { disableWarnings: true });
-  connectFirestoreEmulator(services.firestore, HOST, ports.firestore);
-  connectFunctionsEmulator(services.functions, HOST, ports.functions);
-  return { server: createFirebaseServer(services), app };
+  const auth = createAuth(app);
+  connectAuthEmulator(auth, getOrigin(ports.auth), { disableWarnings: true });
+  connectFirestoreEmulator(getFirestore(app), HOST, ports.firestore);
+  firestoreLite.connectFirestoreEmulator(firestoreLite.getFirestore(app), HOST, ports.firestore);
+  connectFunctionsEmulator(getFunctions(app), HOST, ports.functions);
+  return { server: createFirebaseServer(app, auth), app };
 }

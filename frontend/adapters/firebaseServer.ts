@@ -1,17 +1,11 @@
 import type { ApiClient } from '@quipstash/core/api/endpoint';
 import { REFUSAL_CODES, RefusalError } from '@quipstash/core/errors';
 import { withTimeout } from 'es-toolkit';
+import type { FirebaseApp } from 'firebase/app';
 import { signInAnonymously, signInWithCustomToken, type Auth } from 'firebase/auth';
-import {
-  collection,
-  deleteDoc,
-  doc,
-  getDocsFromServer,
-  onSnapshot,
-  setDoc,
-  type Firestore,
-} from 'firebase/firestore';
-import { httpsCallable, type Functions } from 'firebase/functions';
+import { doc, getFirestore, onSnapshot } from 'firebase/firestore';
+import * as firestoreLite from 'firebase/firestore/lite';
+import { getFunctions, httpsCallable, type Functions } from 'firebase/functions';
 import { z } from 'zod';
 
 import type { Server } from '@/services/platform/server';
@@ -37,15 +31,25 @@ function createApiClient(functions: Functions): ApiClient {
   };
 }
 
-export function createFirebaseServer({
-  auth,
-  firestore,
-  functions,
-}: {
-  auth: Auth;
-  firestore: Firestore;
-  functions: Functions;
-}): Server {
+/** The lite SDK sends plain requests. The full SDK would keep failed writes and resend them by itself. */
+function createDocumentClient(firestore: firestoreLite.Firestore): Server['documents'] {
+  const getReference = (path: string) => firestoreLite.doc(firestore, path);
+  return {
+    async listDocuments(path) {
+      const { docs } = await withTimeout(
+        () => firestoreLite.getDocs(firestoreLite.collection(firestore, path)),
+        REQUEST_TIMEOUT_MS,
+      );
+      return docs.map((snapshot) => snapshot.data());
+    },
+    setDocument: (path, data) =>
+      withTimeout(() => firestoreLite.setDoc(getReference(path), data), REQUEST_TIMEOUT_MS),
+    deleteDocument: (path) =>
+      withTimeout(() => firestoreLite.deleteDoc(getReference(path)), REQUEST_TIMEOUT_MS),
+  };
+}
+
+export function createFirebaseServer(app: FirebaseApp, auth: Auth): Server {
   return {
     auth: {
       async restoreUserId() {
@@ -56,16 +60,11 @@ export function createFirebaseServer({
       signInAnonymously: async () => (await signInAnonymously(auth)).user.uid,
       signOut: () => auth.signOut(),
     },
-    api: createApiClient(functions),
+    api: createApiClient(getFunctions(app)),
     fetchMedia: (url, init) => fetch(url, init),
     // A listener error means that the rules no longer allow the read; the next API call reports why.
-    watchAccount: (userId, listener) => onSnapshot(doc(firestore, 'users', userId), listener, listener),
-    documents: {
-      listDocuments: async (path) =>
-        (await getDocsFromServer(collection(firestore, path))).docs.map((snapshot) => snapshot.data()),
-      // Firestore leaves a write pending for as long as it is offline.
-      setDocument: (path, data) => withTimeout(() => setDoc(doc(firestore, path), data), REQUEST_TIMEOUT_MS),
-      deleteDocument: (path) => withTimeout(() => deleteDoc(doc(firestore, path)), REQUEST_TIMEOUT_MS),
-    },
+    watchAccount: (userId, listener) =>
+      onSnapshot(doc(getFirestore(app), 'users', userId), listener, listener),
+    documents: createDocumentClient(firestoreLite.getFirestore(app)),
   };
 }
