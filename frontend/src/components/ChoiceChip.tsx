@@ -12,7 +12,7 @@ interface ChoiceChipProps {
   accessibilityLabel?: string;
   leadingIcon?: IconName;
   trailingIcon?: IconName;
-  /** Gives the chip a tinted background and this text color. */
+  /** Makes a smaller, tinted chip with this text color. */
   tone?: TextTone;
   labelStyle?: TextStyle;
 }
@@ -39,7 +39,7 @@ export function ChoiceChip({
       className="min-h-11 min-w-11 max-w-72 shrink justify-center active:opacity-60"
     >
       <View
-        className={`min-h-9 flex-row items-center justify-center gap-1 rounded-full border px-3.5 ${isSelected ? 'border-fill bg-fill' : unselectedClassName}`}
+        className={`flex-row items-center justify-center gap-1 rounded-full border ${tone ? 'min-h-8 px-2.5' : 'min-h-9 px-3.5'} ${isSelected ? 'border-fill bg-fill' : unselectedClassName}`}
       >
         {leadingIcon && <Icon name={leadingIcon} tone={contentTone} size={16} />}
         <AppText

@@ -31,14 +31,13 @@ export function SearchField({ label, placeholder, value, onChangeText, trailing 
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         placeholder={placeholder}
-        placeholderTextColor={palette.quiet}
         selectionColor={palette.accent}
         maxLength={MAX_QUERY_LENGTH}
         maxFontSizeMultiplier={2}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className="min-h-11 min-w-0 flex-1 px-2 font-regular text-[16px] text-content outline-none"
+        className="min-h-11 min-w-0 flex-1 px-2 font-regular text-[16px] text-content outline-none placeholder:text-quiet"
       />
       {value !== '' && (
         <IconButton icon="close" tone="quiet" label="Clear search" onPress={() => onChangeText('')} />

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { ScrollView } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { IconButton } from '@/components/IconButton';
@@ -46,10 +47,17 @@ export function LibraryScreen() {
         </TabHeader>
       )}
       <SearchControls query={query} filters={filters} />
-      <UnclaimedSharesPrompt />
-      <BatchBanner onCancel={addFlow.cancelCopying} />
-      <DuplicateBanner />
-      <QuotaBanner />
+      {/* Several banners at a large text size would otherwise leave no room for the grid. */}
+      <ScrollView
+        className="max-h-[30%] grow-0"
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+      >
+        <UnclaimedSharesPrompt />
+        <BatchBanner onCancel={addFlow.cancelCopying} />
+        <DuplicateBanner />
+        <QuotaBanner />
+      </ScrollView>
       <LibraryGrid query={query} filters={filters} selection={selection} emptyLibrary={emptyLibrary} />
       <AddSheet flow={addFlow} />
     </Screen>
