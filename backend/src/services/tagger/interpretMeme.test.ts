@@ -72,6 +72,14 @@ describe('tags', () => {
     );
   });
 
+  test('merge a singular and a plural label', async () => {
+    const picture = {
+      format: { ...FORMAT, topics: ['cartoons'] },
+      objects: [{ label: 'cartoon', confidence: 0.7 }],
+    };
+    expect((await listLabels(picture)).filter((label) => label.startsWith('cartoon'))).toEqual(['cartoons']);
+  });
+
   test('are at most 12, most confident first', async () => {
     const { tags } = await interpretEvidence({
       text: 'Sorry boss, my cat, my dog and my mom are hungry and drunk, I hate pizza, taxes, traffic and exams',

@@ -1,4 +1,5 @@
 import type { Tag, TagCategory } from '@quipstash/core/models/meme';
+import { getStem } from '@quipstash/core/search/tokenize';
 import { round, uniqBy } from 'es-toolkit';
 
 const MIN_TAG_COUNT = 3;
@@ -10,15 +11,16 @@ const CATEGORY_LIMITS: { category: TagCategory; maxCount: number; minConfidence:
   { category: 'mood', maxCount: 3, minConfidence: 0.14 },
 ];
 
-/** One tag per label, most confident first. Sources count as independent, so agreement raises a confidence. */
+/** One tag per label stem, most confident first. Sources count as independent, so agreement raises a confidence. */
 export function combineEvidence(candidates: Tag[]): Tag[] {
-  const tagsByLabel = new Map<string, Tag>();
+  const tagsByStem = new Map<string, Tag>();
   for (const candidate of candidates) {
-    const tag = tagsByLabel.get(candidate.label) ?? { ...candidate, confidence: 0 };
+    const stem = getStem(candidate.label);
+    const tag = tagsByStem.get(stem) ?? { ...candidate, confidence: 0 };
     tag.confidence = Math.min(MAX_CONFIDENCE, 1 - (1 - tag.confidence) * (1 - candidate.confidence));
-    tagsByLabel.set(tag.label, tag);
+    tagsByStem.set(stem, tag);
   }
-  return [...tagsByLabel.values()].sort((first, second) => second.confidence - first.confidence);
+  return [...tagsByStem.values()].sort((first, second) => second.confidence - first.confidence);
 }
 
 /** Keeps the best `rankedTags` of each category, and pads a short list with `plainTags`. */
