@@ -1,7 +1,8 @@
 // These tests inspect the output of `npm run build`.
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { globSync } from 'tinyglobby';
 import { describe, expect, test } from 'vitest';
 
 import { DEMO_ADDRESS, PROJECT_ID } from '../../dev/shared/addresses';
@@ -21,12 +22,12 @@ const DEV_MARKERS = [
 ];
 
 function readBundle(directory) {
-  const entries = readdirSync(join(ROOT_DIRECTORY, directory), { recursive: true, withFileTypes: true });
-  return Buffer.concat(
-    entries
-      .filter((entry) => entry.isFile())
-      .map((entry) => readFileSync(join(entry.parentPath, entry.name))),
-  );
+  const paths = globSync('**', {
+    cwd: join(ROOT_DIRECTORY, directory),
+    ignore: 'node_modules',
+    absolute: true,
+  });
+  return Buffer.concat(paths.map((path) => readFileSync(path)));
 }
 
 describe.each([

@@ -1,4 +1,5 @@
-// These tests install the output of `npm run build` outside the checkout, as a deployment does.
+// `pretest:release` installs the built functions' own packages. These tests load a copy outside the checkout,
+// where no package of the workspace can be resolved.
 import { cp, mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -21,9 +22,10 @@ function runModule(source) {
 beforeAll(async () => {
   projectDirectory = await mkdtemp(join(tmpdir(), 'quipstash-release-'));
   functionsDirectory = join(projectDirectory, 'functions');
-  await cp(join(import.meta.dirname, '../../backend/dist'), projectDirectory, { recursive: true });
-  // The checkout's own `npm ci` has put every locked package in npm's cache.
-  await execa('npm', ['ci', '--offline', '--no-audit'], { cwd: functionsDirectory });
+  await cp(join(import.meta.dirname, '../../backend/dist'), projectDirectory, {
+    recursive: true,
+    verbatimSymlinks: true,
+  });
 }, 600_000);
 
 afterAll(() => rm(projectDirectory, { recursive: true }));
@@ -46,9 +48,14 @@ test('the entry point exports every function', async () => {
 test('every lazily loaded chunk finds its packages', async () => {
   const chunkNames = (await readdir(functionsDirectory)).filter((name) => name.endsWith('.js'));
 
-  const result = await runModule(chunkNames.map((name) => `import './${name}';`).join(''));
-
-  expect(result.exitCode, result.stderr).toBe(0);
+  for (const name of chunkNames) {
+    // One chunk is the entry of a worker thread, so each is loaded in such a thread.
+    const result = await runModule(`
+      import { Worker } from 'node:worker_threads';
+      new Worker("import('./${name}').then(() => process.exit())", { eval: true });
+    `);
+    expect(result.exitCode, result.stderr).toBe(0);
+  }
 });
 
 test('the first call names every missing setting', async () => {
