@@ -8,7 +8,7 @@ import { createDatabase } from '@/services/database/database';
 import { listNewestSummaries, NO_FILTERS } from '@/services/database/memeReads';
 import { putMemes } from '@/services/database/memeWrites';
 import { migrateDatabase } from '@/services/database/migrations';
-import { rebuildOutdatedTerms } from '@/services/database/rebuildTerms';
+import { discardOutdatedTerms, indexQueuedMemes } from '@/services/database/indexQueue';
 import { describeError } from '@/utils/describeError';
 
 import { createNodeSqlDriver } from '../../dev/node/nodeSqlDriver';
@@ -40,14 +40,24 @@ test('after any sequence of changes, the term index equals one rebuilt from the 
       deleted: fc.boolean(),
     })
     .map((fields) => (fields.deleted ? toTombstone(buildMeme(fields)) : buildMeme(fields)));
-  const pagesArbitrary = fc.array(fc.uniqueArray(memeArbitrary, { selector: (meme) => meme.id }));
+  const pagesArbitrary = fc.array(
+    fc.record({
+      memes: fc.uniqueArray(memeArbitrary, { selector: (meme) => meme.id }),
+      isLastPage: fc.boolean(),
+    }),
+  );
 
   const property = fc.asyncProperty(pagesArbitrary, async (pages) => {
     const database = await openEmptyDatabase();
-    for (const memes of pages) await putMemes(database, memes, FROM_SERVER);
+    for (const { memes, isLastPage } of pages) {
+      await putMemes(database, memes, FROM_SERVER);
+      if (isLastPage) await indexQueuedMemes(database);
+    }
+    await indexQueuedMemes(database);
     const incrementalPostings = await readPostings(database);
 
-    await rebuildOutdatedTerms(database);
+    await discardOutdatedTerms(database);
+    await indexQueuedMemes(database);
 
     expect(incrementalPostings).toEqual(await readPostings(database));
   });

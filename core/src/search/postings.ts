@@ -3,6 +3,8 @@
 export const MAX_TERM_WEIGHT = 100;
 const WEIGHT_RANGE = 128;
 const RADIX = 36;
+const DIGIT_0_CODE = '0'.charCodeAt(0);
+const LETTER_A_CODE = 'a'.charCodeAt(0);
 
 export interface Posting {
   /** Identifies a meme within one index. A higher number is a newer meme. */
@@ -14,12 +16,21 @@ export function encodePosting({ documentNumber, weight }: Posting): string {
   return (documentNumber * WEIGHT_RANGE + weight).toString(RADIX);
 }
 
+function decodeDigit(characterCode: number): number {
+  return characterCode < LETTER_A_CODE ? characterCode - DIGIT_0_CODE : characterCode - LETTER_A_CODE + 10;
+}
+
+/** Reads digit by digit, because `split` and `parseInt` would dominate a keystroke in a large library. */
 export function decodePostings(postingList: string): Posting[] {
   const postings: Posting[] = [];
-  for (const entry of postingList.split(' ')) {
-    if (entry === '') continue;
-    const value = parseInt(entry, RADIX);
-    postings.push({ documentNumber: Math.floor(value / WEIGHT_RANGE), weight: value % WEIGHT_RANGE });
+  for (let index = 0; index < postingList.length; index++) {
+    const startIndex = index;
+    let value = 0;
+    for (; index < postingList.length && postingList[index] !== ' '; index++) {
+      value = value * RADIX + decodeDigit(postingList.charCodeAt(index));
+    }
+    const documentNumber = Math.floor(value / WEIGHT_RANGE);
+    if (index > startIndex) postings.push({ documentNumber, weight: value - documentNumber * WEIGHT_RANGE });
   }
   return postings;
 }

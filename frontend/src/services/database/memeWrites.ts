@@ -5,6 +5,7 @@ import { groupBy, pick } from 'es-toolkit';
 
 import { JSON_VALUES, type SqlExecutor } from './database';
 import { listEdits } from './editRows';
+import { listQueuedNumbers, queueForIndexing } from './indexQueue';
 import { SUMMARY_FIELDS, type MemeSummary } from './memeReads';
 import { updateTerms } from './termRows';
 
@@ -13,9 +14,11 @@ interface StoredMeme {
   /** True for a meme made on this device that the server has not confirmed. */
   isProvisional: boolean;
   base: Meme;
-  /** The edited version that the term index currently reflects; null for a new row. */
+  /** The edited version before this write; null for a new row. */
   previous: Meme | null;
 }
+
+type MemeChange = StoredMeme & { next: Meme };
 
 async function readStoredMemes(executor: SqlExecutor, ids: string[]): Promise<StoredMeme[]> {
   const rows = await executor.getAll<{
@@ -55,7 +58,7 @@ async function assignDocumentNumbers(executor: SqlExecutor, memes: Meme[]): Prom
   return memesByNumber;
 }
 
-function toRow({ documentNumber, isProvisional, base, next }: StoredMeme & { next: Meme }) {
+function toRow({ documentNumber, isProvisional, base, next }: MemeChange) {
   const summary: MemeSummary = { ...pick(next, SUMMARY_FIELDS), label: describeMeme(next) };
   return [
     documentNumber,
@@ -69,6 +72,18 @@ function toRow({ documentNumber, isProvisional, base, next }: StoredMeme & { nex
     base,
     next === base ? null : next,
   ];
+}
+
+async function updateIndex(executor: SqlExecutor, changes: MemeChange[]): Promise<void> {
+  await queueForIndexing(
+    executor,
+    changes.filter(({ previous }) => previous === null).map((change) => change.documentNumber),
+  );
+  const queuedNumbers = new Set(await listQueuedNumbers(executor));
+  const indexedChanges = changes.flatMap(({ documentNumber, previous, next }) =>
+    previous && !queuedNumbers.has(documentNumber) ? [{ documentNumber, previous, next }] : [],
+  );
+  await updateTerms(executor, indexedChanges);
 }
 
 async function writeStoredMemes(executor: SqlExecutor, storedMemes: StoredMeme[]): Promise<void> {
@@ -96,7 +111,7 @@ async function writeStoredMemes(executor: SqlExecutor, storedMemes: StoredMeme[]
     'INSERT INTO collection_items SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)',
     JSON.stringify(collectionItems),
   );
-  await updateTerms(executor, changes);
+  await updateIndex(executor, changes);
 }
 
 /** Inserts or replaces the bases of `memes`. A tombstone removes its row. */

@@ -33,6 +33,8 @@ const MIGRATIONS = [
   CREATE INDEX collection_items_by_meme ON collection_items (document_number);
 
   CREATE TABLE terms (term TEXT PRIMARY KEY, posting_list TEXT NOT NULL);
+  CREATE TABLE index_queue (document_number INTEGER PRIMARY KEY);
+
   CREATE TABLE collections (id TEXT PRIMARY KEY, json TEXT NOT NULL);
   CREATE TABLE import_jobs (id TEXT PRIMARY KEY, json TEXT NOT NULL);
 
@@ -60,7 +62,8 @@ const MIGRATIONS = [
 ];
 
 export async function migrateDatabase(connection: SqlConnection): Promise<void> {
-  await connection.execAsync('PRAGMA journal_mode = WAL');
+  // A 16 MB page cache holds the term index of about 10,000 memes.
+  await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA cache_size = -16000');
   const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) {

@@ -6,7 +6,7 @@ import { JSON_VALUES, type SqlExecutor } from './database';
 
 export interface TermChange {
   documentNumber: number;
-  previous: SearchableMeme | null;
+  previous: SearchableMeme;
   next: SearchableMeme;
 }
 
@@ -19,7 +19,7 @@ export async function updateTerms(executor: SqlExecutor, changes: TermChange[]):
   const removals: [term: string, posting: string][] = [];
   const additions: DocumentTerms[] = [];
   for (const { documentNumber, previous, next } of changes) {
-    const previousTerms = previous ? getMemeTerms(previous) : new Map<string, number>();
+    const previousTerms = getMemeTerms(previous);
     const nextTerms = getMemeTerms(next);
     for (const [term, weight] of subtractTerms(previousTerms, nextTerms))
       removals.push([term, encodePosting({ documentNumber, weight })]);
@@ -39,10 +39,14 @@ export async function updateTerms(executor: SqlExecutor, changes: TermChange[]):
       JSON.stringify(removals.map(([term]) => term)),
     );
   }
-  await executor.run(
+  if (additions.length > 0) await appendPostingLists(executor, buildPostingLists(additions));
+}
+
+export function appendPostingLists(executor: SqlExecutor, listsByTerm: Map<string, string>): Promise<void> {
+  return executor.run(
     `INSERT INTO terms SELECT value ->> 0, value ->> 1 FROM json_each(?) WHERE true
      ON CONFLICT DO UPDATE SET posting_list = posting_list || ' ' || excluded.posting_list`,
-    JSON.stringify([...buildPostingLists(additions)]),
+    JSON.stringify([...listsByTerm]),
   );
 }
 

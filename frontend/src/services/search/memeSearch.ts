@@ -4,6 +4,8 @@ import { matchQuery } from '@quipstash/core/search/matchQuery';
 import { rankDocuments, type SearchHit } from '@quipstash/core/search/rankDocuments';
 import { STOP_WORDS } from '@quipstash/core/search/stopWords';
 
+import type { SqlExecutor } from '../database/database';
+import { indexQueuedMemes } from '../database/indexQueue';
 import {
   countMemes,
   getDocumentNumbers,
@@ -26,16 +28,26 @@ export interface SearchRequest {
 
 export type SearchMemes = (request: SearchRequest) => Promise<MemeSummary[]>;
 
+interface IndexSummary {
+  terms: string[];
+  documentCount: number;
+}
+
+async function loadIndexSummary(transaction: SqlExecutor): Promise<IndexSummary> {
+  await indexQueuedMemes(transaction);
+  return { terms: await listTerms(transaction), documentCount: await countMemes(transaction) };
+}
+
 export function createMemeSearch({ database, events }: LibraryContext): SearchMemes {
   // Kept in memory between keystrokes; only the posting lists that a query matches are read from SQLite.
-  let cachedIndex: { terms: string[]; documentCount: number } | null = null;
+  let cachedIndex: IndexSummary | null = null;
   events.on('change', (topic) => {
     if (topic === 'memes') cachedIndex = null;
   });
 
   function findLocalHits(query: string): Promise<SearchHit[]> {
     return database.runTransaction(async (transaction) => {
-      cachedIndex ??= { terms: await listTerms(transaction), documentCount: await countMemes(transaction) };
+      cachedIndex ??= await loadIndexSummary(transaction);
       const { terms, documentCount } = cachedIndex;
       const getTerm = (termIndex: number) => terms[termIndex] ?? '';
       const wordMatches = matchQuery({ terms, stopWords: STOP_WORDS }, query);

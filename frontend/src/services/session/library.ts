@@ -1,7 +1,7 @@
 import { createNanoEvents } from 'nanoevents';
 
 import type { Database } from '../database/database';
-import { rebuildOutdatedTerms } from '../database/rebuildTerms';
+import { discardOutdatedTerms } from '../database/indexQueue';
 import { createDraftService } from '../drafts/draftService';
 import { createKeyboardService } from '../keyboard/keyboardService';
 import { PACK_MEDIA_DIRECTORY, PACK_THUMBS_DIRECTORY } from '../keyboard/packPaths';
@@ -27,7 +27,7 @@ export async function startLibrary(platform: HeadlessPlatform, database: Databas
     events: createNanoEvents<LibraryEvents>(),
     closeSignal: closeController.signal,
   };
-  await database.runTransaction(rebuildOutdatedTerms);
+  await database.runTransaction(discardOutdatedTerms);
   await removeOrphanedOutboxFiles(context);
 
   const mediaCache = createMediaCache(context, [

@@ -11,6 +11,7 @@ import { chunk, once } from 'es-toolkit';
 
 import { deleteEdits, listPushableEdits } from '../database/editRows';
 import { isJobFinished, putCollections, putImportJobs } from '../database/entityRows';
+import { indexQueuedMemes } from '../database/indexQueue';
 import { putMemes, reapplyMemeEdits } from '../database/memeWrites';
 import { getProperty, setProperty } from '../database/properties';
 import { deleteSaves, setSaveStatus } from '../database/saveRows';
@@ -73,6 +74,7 @@ async function pushAndPull(context: LibraryContext): Promise<void> {
     await applyPage(context, page, page.hasMore ? [] : edits);
     ({ cursor, hasMore } = page);
   }
+  await database.runTransaction(indexQueuedMemes);
 }
 
 /** Pushes the outbox's edits and pulls the server's changes, whenever either side has news. */
