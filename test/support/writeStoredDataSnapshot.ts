@@ -6,6 +6,7 @@ import { join } from 'node:path';
 
 import type { Composition } from '@quipstash/core/models/draft';
 
+import { PACK_ACCESS_PATH } from '@/services/keyboard/packPaths';
 import { saveMadeMeme } from '@/services/maker/saveMadeMeme';
 import { createCollection, editMemes } from '@/services/outbox/edits';
 
@@ -68,6 +69,8 @@ await device.signIn(`stored-data-${name}@example.com`);
 const { userId } = device.library;
 await addUnsentData(device, await addSyncedData(device));
 await device.quit();
+// The keyboard's token is a credential, and the app replaces a missing one.
+await device.platform.files.removePath(PACK_ACCESS_PATH);
 await cp(device.directory, join(outputDirectory, 'device'), { recursive: true });
 await writeFile(join(outputDirectory, 'firestore.json'), await exportDocuments(`users/${userId}`));
 await device.dispose();
