@@ -1,4 +1,4 @@
-import getPort from 'get-port';
+import getPort, { clearLockedPorts } from 'get-port';
 import which from 'which';
 
 import { HOST, type Ports } from '../shared/addresses';
@@ -21,6 +21,8 @@ export function findProgram(name: string, advice: string): string {
 
 export async function assertPrerequisites(ports: Ports, portVariable: string): Promise<void> {
   for (const [name, advice] of Object.entries(REQUIRED_PROGRAMS)) findProgram(name, advice);
+  // get-port treats the ports that it returned to an earlier call as taken.
+  clearLockedPorts();
   for (const [service, port] of Object.entries(ports)) {
     if ((await getPort({ port, host: HOST })) === port) continue;
     throw new PrerequisiteError(
