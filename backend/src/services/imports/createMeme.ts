@@ -104,7 +104,8 @@ export async function createMeme(
     );
     await enqueueStagedTasks(context, committed);
   } catch (error) {
-    if (error instanceof RefusalError) {
+    // A repeated task may have created the meme meanwhile, under the same media keys.
+    if (error instanceof RefusalError && !(await memeReference.get()).exists) {
       await deleteMemeMedia(context.mediaStore, meme);
       await getFingerprintReference(meme.userId, meme.id).delete();
     }
