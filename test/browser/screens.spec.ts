@@ -116,11 +116,13 @@ test('the maker screens are accessible', async ({ app, page }) => {
   await app.openTab('Maker');
   await auditScreen(page, 'maker');
 
+  await page.getByRole('searchbox').fill('facepalm');
   await maker.openTemplate('Facepalm');
   await maker.typeCaption(1, 'THIS MEETING');
   await maker.typeCaption(2, 'WAS AN EMAIL');
   await auditScreen(page, 'editor');
   await app.getButton('Back').click();
+  await page.getByRole('searchbox').fill('');
   await auditScreen(page, 'maker-drafts');
 });
 

@@ -59,4 +59,3 @@ export const importJobSchema = importFieldsSchema.extend({
   deleted: z.boolean(),
 });
 export type ImportJob = z.infer<typeof importJobSchema>;
-export type ImportOrigin = ImportJob['origin'];
