@@ -54,6 +54,26 @@ test('a batch keeps its order', async () => {
   expect((await device.listMemes()).map((meme) => meme.width)).toEqual([100, 101, 102, 103, 104, 105]);
 });
 
+test('files that a killed app had not copied yet become visible failures', async () => {
+  const device = await createDevice();
+  const files = await writeNumberedFiles(device, 3);
+  const { importFile } = device.platform.files;
+  await new Promise((reportKilled) => {
+    device.platform.files.importFile = (uri, path) =>
+      uri === files[0].uri ? importFile(uri, path) : new Promise(() => reportKilled());
+    void queueFiles(device, files);
+  });
+
+  await device.restart();
+  await device.waitUntilSettled();
+
+  expect(await device.listMemes()).toHaveLength(1);
+  expect(await device.listPendingSaves()).toMatchObject([
+    { fileName: '1.png', state: { step: 'failed' } },
+    { fileName: '2.png', state: { step: 'failed' } },
+  ]);
+});
+
 test('a single save goes ahead of a batch', async () => {
   const device = await createDevice();
   device.setNetworkState({ isOnline: false });

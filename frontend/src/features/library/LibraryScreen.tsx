@@ -54,7 +54,7 @@ export function LibraryScreen() {
         keyboardShouldPersistTaps="handled"
       >
         <UnclaimedSharesPrompt />
-        <BatchBanner onCancel={addFlow.cancelCopying} />
+        <BatchBanner />
         <DuplicateBanner />
         <QuotaBanner />
       </ScrollView>

@@ -4,7 +4,7 @@ import { sumBy, uniqBy } from 'es-toolkit';
 import { Banner } from '@/components/Banner';
 import { useLibrary } from '@/services/hooks/contexts';
 import { usePendingSaves } from '@/services/hooks/libraryQueries';
-import { listPendingSaves, type PendingSave } from '@/services/outbox/pendingSaves';
+import type { PendingSave } from '@/services/outbox/pendingSaves';
 import { removeSaves } from '@/services/outbox/saves';
 import { formatCount } from '@/utils/format';
 
@@ -12,22 +12,13 @@ function isRunningInBatch({ batch, state }: PendingSave): boolean {
   return batch !== null && state.step !== 'failed';
 }
 
-/** `onCancel` resolves once no more files of a batch can enter the outbox. */
-export function BatchBanner({ onCancel }: { onCancel(): Promise<void> }) {
+export function BatchBanner() {
   const library = useLibrary();
   const { data: pendingSaves = [] } = usePendingSaves();
-  const cancelling = useMutation({
-    async mutationFn() {
-      await onCancel();
-      const saves = await listPendingSaves(library.database, library.uploader);
-      await removeSaves(
-        library,
-        saves.filter(isRunningInBatch).map((save) => save.request.id),
-      );
-    },
-  });
-
   const runningSaves = pendingSaves.filter(isRunningInBatch);
+  const runningIds = runningSaves.map((save) => save.request.id);
+  const cancelling = useMutation({ mutationFn: () => removeSaves(library, runningIds) });
+
   if (runningSaves.length === 0) return null;
   const batches = uniqBy(
     runningSaves.flatMap((save) => save.batch ?? []),

@@ -1,5 +1,5 @@
 import { findLinkInText } from '@quipstash/core/links/findLinkInText';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useLibrary, usePlatform } from '@/services/hooks/contexts';
 import { useQuotaStatus } from '@/services/hooks/libraryQueries';
@@ -24,8 +24,6 @@ export function useAddFlow(collectionId: string | null) {
   const dispatch = useAppDispatch();
   const { data: quota } = useQuotaStatus();
   const [step, setStep] = useState<AddStep | null>(null);
-  const copyControllerRef = useRef(new AbortController());
-  const copyPromisesRef = useRef<Promise<void>[]>([]);
 
   function runStep(action: () => Promise<void>): void {
     action().catch((error: unknown) => setStep({ name: 'failed', error }));
@@ -40,9 +38,7 @@ export function useAddFlow(collectionId: string | null) {
 
   function saveBatch(batch: PickedBatch): Promise<void> {
     showPendingTiles();
-    const copying = queuePickedFiles(library, batch, copyControllerRef.current.signal);
-    copyPromisesRef.current.push(copying);
-    return copying;
+    return queuePickedFiles(library, batch);
   }
 
   async function handlePickedFiles(files: PickedFile[], origin: PickedBatch['origin']): Promise<void> {
@@ -86,12 +82,6 @@ export function useAddFlow(collectionId: string | null) {
         createdAt: clock.now(),
       });
       showPendingTiles();
-    },
-    /** Stops copying picked files that have not reached the outbox yet. */
-    async cancelCopying(): Promise<void> {
-      copyControllerRef.current.abort();
-      copyControllerRef.current = new AbortController();
-      await Promise.allSettled(copyPromisesRef.current.splice(0));
     },
   };
 }

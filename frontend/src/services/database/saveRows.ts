@@ -2,8 +2,11 @@ import type { ImportRequest } from '@quipstash/core/models/importJob';
 
 import { getJsonRows, JSON_VALUES, type SqlExecutor } from './database';
 
-/** `submitted` means that the server has the link or all the bytes; `refused` that it will not take them. */
-export type SaveStatus = 'unsent' | 'submitted' | 'refused';
+/**
+ * `copying` is a file of a batch that is not in the app's storage yet. `submitted` means that the server has
+ * the link or all the bytes, and `refused` that it will not take them.
+ */
+export type SaveStatus = 'copying' | 'unsent' | 'submitted' | 'refused';
 
 export interface SaveFailure {
   message: string;
@@ -35,6 +38,16 @@ export function insertSave(executor: SqlExecutor, save: OutboxSave): Promise<voi
   );
 }
 
+/** Does nothing when the save has been cancelled. */
+export function replaceSave(executor: SqlExecutor, save: OutboxSave): Promise<void> {
+  return executor.run(
+    'UPDATE outbox_saves SET status = ?, json = ? WHERE id = ?',
+    save.status,
+    JSON.stringify(save),
+    save.request.id,
+  );
+}
+
 export function setSaveStatus(
   executor: SqlExecutor,
   ids: string[],
@@ -60,6 +73,10 @@ export function deleteSaves(executor: SqlExecutor, ids: string[]): Promise<Outbo
     `DELETE FROM outbox_saves WHERE id IN ${JSON_VALUES} RETURNING ${SAVE_JSON_COLUMN}`,
     JSON.stringify(ids),
   );
+}
+
+export async function hasSave(executor: SqlExecutor, id: string): Promise<boolean> {
+  return (await executor.getAll('SELECT 1 FROM outbox_saves WHERE id = ?', id)).length > 0;
 }
 
 export function listSaves(executor: SqlExecutor): Promise<OutboxSave[]> {

@@ -35,7 +35,7 @@ function getSaveState(save: OutboxSave, job: ImportJob | undefined, progress: nu
       canRetry: save.localPath !== null || save.request.sizeBytes === null,
     };
   if (job?.status === 'failed') return getJobState(job);
-  return save.status === 'unsent' ? { step: 'uploading', progress } : { step: 'processing' };
+  return save.status === 'submitted' ? { step: 'processing' } : { step: 'uploading', progress };
 }
 
 /** Newest first. A save whose meme is already in the grid is listed only when it has failed. */

@@ -1,14 +1,15 @@
 import { RefusalError } from '@quipstash/core/errors';
 import { MAX_VIDEO_BYTES, MEGABYTE } from '@quipstash/core/limits';
 import { findLimitViolation } from '@quipstash/core/mediaLimits';
-import { sumBy } from 'es-toolkit';
+import { sumBy, zip } from 'es-toolkit';
 
 import { describeError } from '@/utils/describeError';
 
+import { hasSave } from '../database/saveRows';
 import type { PickedFile } from '../platform/mediaPicker';
 import { assertLibraryIsOpen, type LibraryContext } from '../session/libraryContext';
 import { getOutboxPath } from './outboxFiles';
-import { queueFileSave, recordRefusedFile, type FileSave } from './saves';
+import { queueFileSave, recordBatch, recordRefusedFile, type FileSave } from './saves';
 
 /** Left free for the database and thumbnails. */
 const FREE_SPACE_MARGIN_BYTES = 50 * MEGABYTE;
@@ -51,15 +52,12 @@ async function queuePickedFile(context: LibraryContext, file: PickedFile, save: 
 export async function queuePickedFiles(
   context: LibraryContext,
   { files, origin, collectionId, autoTagCount }: PickedBatch,
-  cancelSignal?: AbortSignal,
 ): Promise<void> {
   const { clock, createUuid } = context.platform;
   await assertFreeSpace(context, files);
   const batch = files.length > 1 ? { id: createUuid(), size: files.length } : null;
   const newestCreatedAt = clock.now() + files.length - 1;
-  for (const [index, file] of files.entries()) {
-    if (cancelSignal?.aborted) return;
-    assertLibraryIsOpen(context);
+  const saves = files.map((file, index) => {
     const id = createUuid();
     const request = {
       id,
@@ -68,11 +66,12 @@ export async function queuePickedFiles(
       shouldAutoTag: index < autoTagCount,
       createdAt: newestCreatedAt - index,
     };
-    await queuePickedFile(context, file, {
-      request,
-      localPath: getOutboxPath(id),
-      fileName: file.name,
-      batch,
-    });
+    return { request, localPath: getOutboxPath(id), fileName: file.name, batch };
+  });
+  if (batch) await recordBatch(context, saves);
+  for (const [file, save] of zip(files, saves)) {
+    assertLibraryIsOpen(context);
+    const isCancelled = batch !== null && !(await hasSave(context.database, save.request.id));
+    if (!isCancelled) await queuePickedFile(context, file, save);
   }
 }

@@ -6,6 +6,8 @@ import { deleteProvisionalMemes, putMemes } from '../database/memeWrites';
 import {
   deleteSaves,
   insertSave,
+  listSaves,
+  replaceSave,
   setSaveStatus,
   type OutboxSave,
   type SaveFailure,
@@ -23,6 +25,7 @@ export interface FileSave {
   localPath: string;
   fileName?: string | null;
   durationMs?: number | null;
+  /** Set for a file that `recordBatch` has listed. */
   batch?: OutboxSave['batch'];
   /** Shown, searched and sent until the server's meme, which has the request's id, replaces it. */
   provisionalMeme?: Meme;
@@ -34,7 +37,7 @@ async function storeSave(
   provisionalMeme?: Meme,
 ): Promise<void> {
   await database.runTransaction(async (transaction) => {
-    await insertSave(transaction, save);
+    await (save.batch ? replaceSave(transaction, save) : insertSave(transaction, save));
     if (provisionalMeme) await putMemes(transaction, [provisionalMeme], { isProvisional: true });
   });
   if (provisionalMeme) events.emit('change', 'memes');
@@ -56,21 +59,45 @@ export function queueLinkSave(
   });
 }
 
+type SaveDescription = Pick<FileSave, 'request' | 'batch' | 'fileName'>;
+
+/** The request is never sent, so its `sizeBytes` only marks it as a file. */
+function buildFilelessSave({ request, batch = null, fileName = null }: SaveDescription): OutboxSave {
+  return {
+    request: importRequestSchema.parse({ ...request, sizeBytes: 1 }),
+    localPath: null,
+    fileName,
+    batch,
+    status: 'copying',
+    failure: null,
+  };
+}
+
+/** Lists all files of a batch before the first is copied, so that each has an outcome if the app is killed. */
+export async function recordBatch(
+  { database, events }: LibraryContext,
+  saves: SaveDescription[],
+): Promise<void> {
+  await database.runTransaction(async (transaction) => {
+    for (const save of saves) await insertSave(transaction, buildFilelessSave(save));
+  });
+  events.emit('change', 'saves');
+}
+
+/** Runs at start-up. Access to a picked file does not outlive the process that picked it. */
+export async function failInterruptedCopies({ database }: LibraryContext): Promise<void> {
+  const ids = (await listSaves(database)).map((save) => save.request.id);
+  const failure = { message: 'Quipstash closed before it got this file', detail: 'Pick it again.' };
+  await setSaveStatus(database, ids, { from: 'copying', to: 'refused', failure });
+}
+
 /** Records a file that will not be uploaded, so that every input has a visible outcome. */
 export function recordRefusedFile(
   context: LibraryContext,
-  save: Pick<FileSave, 'request' | 'batch' | 'fileName'>,
+  save: SaveDescription,
   { message, detail }: SaveFailure,
 ): Promise<void> {
-  const request = importRequestSchema.parse({ ...save.request, sizeBytes: 1 });
-  return storeSave(context, {
-    request,
-    localPath: null,
-    fileName: save.fileName ?? null,
-    batch: save.batch ?? null,
-    status: 'refused',
-    failure: { message, detail },
-  });
+  return storeSave(context, { ...buildFilelessSave(save), status: 'refused', failure: { message, detail } });
 }
 
 export async function queueFileSave(context: LibraryContext, save: FileSave): Promise<void> {

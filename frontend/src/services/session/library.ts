@@ -7,6 +7,7 @@ import { createKeyboardService } from '../keyboard/keyboardService';
 import { PACK_MEDIA_DIRECTORY, PACK_THUMBS_DIRECTORY } from '../keyboard/packPaths';
 import { createMediaCache } from '../media/mediaCache';
 import { removeOrphanedOutboxFiles } from '../outbox/outboxFiles';
+import { failInterruptedCopies } from '../outbox/saves';
 import { createUploader } from '../outbox/uploader';
 import type { HeadlessPlatform } from '../platform/platform';
 import { createMemeSearch } from '../search/memeSearch';
@@ -28,6 +29,7 @@ export async function startLibrary(platform: HeadlessPlatform, database: Databas
     closeSignal: closeController.signal,
   };
   await database.runTransaction(discardOutdatedTerms);
+  await failInterruptedCopies(context);
   await removeOrphanedOutboxFiles(context);
 
   const mediaCache = createMediaCache(context, [
