@@ -73,3 +73,24 @@ test('a screen that crashes offers a way on', async ({ app, page }) => {
   await app.openTab('Collections');
   await expect(app.getButton('Crashing, 0 memes')).toBeVisible();
 });
+
+test('a layout event that arrives after the grid has shrunk is harmless', async ({ app, page }) => {
+  await app.signIn();
+  await app.addCards(OTHER_CAPTIONS);
+  // React Native Web delivers a layout event from a timer that its ResizeObserver callback starts.
+  const heldTimers = await page.evaluateHandle(() => {
+    const callbacks = [];
+    const startTimer = window.setTimeout;
+    window.setTimeout = (callback, ...rest) =>
+      String(callback).includes('relativeRect') ? callbacks.push(callback) : startTimer(callback, ...rest);
+    return callbacks;
+  });
+  await app.memeTiles.last().evaluate((tile) => (tile.style.aspectRatio = '1'));
+  await expect.poll(() => heldTimers.evaluate((callbacks) => callbacks.length)).toBeGreaterThan(0);
+  await app.searchLibrary('knocked');
+  await expect(app.memeTiles).toHaveCount(1);
+
+  const delivery = heldTimers.evaluate((callbacks) => callbacks.forEach((callback) => callback()));
+
+  await expect(delivery).resolves.toBeUndefined();
+});

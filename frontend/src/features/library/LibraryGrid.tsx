@@ -27,6 +27,15 @@ function getSortKey(item: GridItem): number {
   return item.state.step === 'failed' ? Number.MAX_SAFE_INTEGER : item.request.createdAt;
 }
 
+function mergeItems(memes: MemeSummary[], saves: PendingSave[]): GridItem[] {
+  // The two queries refresh separately, so a new meme can arrive while its save is still listed.
+  const memeIds = new Set(memes.map((meme) => meme.id));
+  const visibleSaves = saves.filter(
+    ({ request, state }) => state.step === 'failed' || !memeIds.has(request.id),
+  );
+  return orderBy<GridItem>([...visibleSaves, ...memes], [getSortKey], ['desc']);
+}
+
 interface LibraryGridProps {
   query: string;
   filters: MemeFilters;
@@ -42,9 +51,7 @@ export function LibraryGrid({ query, filters, selection, emptyLibrary }: Library
 
   const hasQuery = query.trim() !== '';
   const hasFilters = filters.mediaType !== null || filters.collectionId !== null;
-  const items = hasQuery
-    ? search.memes
-    : orderBy<GridItem>([...pendingSaves, ...search.memes], [getSortKey], ['desc']);
+  const items = hasQuery ? search.memes : mergeItems(search.memes, pendingSaves);
 
   if (items.length === 0 && search.isOutdated) return <PendingView query={search} />;
   if (items.length === 0 && !hasQuery && !hasFilters) return <FirstSyncGate>{emptyLibrary}</FirstSyncGate>;

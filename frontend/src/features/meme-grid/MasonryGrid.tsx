@@ -5,6 +5,8 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { useBottomPadding } from '@/components/Screen';
 
+import { GridCell } from './GridCell';
+
 const TARGET_COLUMN_WIDTH = 190;
 const MIN_COLUMN_COUNT = 2;
 const MAX_COLUMN_COUNT = 6;
@@ -41,6 +43,7 @@ export function MasonryGrid<Item>({
         numColumns={clamp(Math.floor(width / TARGET_COLUMN_WIDTH), MIN_COLUMN_COUNT, MAX_COLUMN_COUNT)}
         data={items}
         keyExtractor={getKey}
+        CellRendererComponent={GridCell}
         renderItem={({ item }) => <View className="p-1">{renderTile(item)}</View>}
         contentContainerStyle={{ paddingHorizontal: 12, paddingBottom }}
         // New memes are inserted at the top and must come into view.
