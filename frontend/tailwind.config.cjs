@@ -14,7 +14,14 @@ module.exports = {
   // Colors follow the system through the media query below. NativeWind's "media" mode throws in a browser.
   darkMode: 'class',
   theme: {
-    extend: { colors: mapValues(PALETTES.light, (_, role) => `var(--${role})`), fontFamily: FONT_FAMILIES },
+    extend: {
+      colors: {
+        ...mapValues(PALETTES.light, (_, role) => `var(--${role})`),
+        // Tailwind's base styles color an empty input with gray-400, whose contrast is too low.
+        gray: { 400: 'var(--quiet)' },
+      },
+      fontFamily: FONT_FAMILIES,
+    },
   },
   plugins: [
     ({ addBase }) =>

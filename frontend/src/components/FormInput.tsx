@@ -33,9 +33,10 @@ export function FormInput<Values extends FieldValues>({
         value={value}
         onChangeText={onChange}
         onBlur={onBlur}
+        placeholderTextColor={palette.quiet}
         selectionColor={palette.accent}
         maxFontSizeMultiplier={2}
-        className={`min-h-12 rounded-full border bg-card px-5 py-2 font-regular text-[16px] text-content outline-none placeholder:text-quiet ${error ? 'border-danger' : 'border-line'} focus:border-accent`}
+        className={`min-h-12 rounded-full border bg-card px-5 py-2 font-regular text-[16px] text-content outline-none ${error ? 'border-danger' : 'border-line'} focus:border-accent`}
         {...inputProps}
       />
       <ErrorText message={error?.message} />

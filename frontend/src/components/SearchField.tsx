@@ -31,13 +31,14 @@ export function SearchField({ label, placeholder, value, onChangeText, trailing 
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         placeholder={placeholder}
+        placeholderTextColor={palette.quiet}
         selectionColor={palette.accent}
         maxLength={MAX_QUERY_LENGTH}
         maxFontSizeMultiplier={2}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className="min-h-11 min-w-0 flex-1 px-2 font-regular text-[16px] text-content outline-none placeholder:text-quiet"
+        className="min-h-11 min-w-0 flex-1 px-2 font-regular text-[16px] text-content outline-none"
       />
       {value !== '' && (
         <IconButton icon="close" tone="quiet" label="Clear search" onPress={() => onChangeText('')} />

@@ -55,9 +55,10 @@ export function CaptionField({ ref, selected, showsDoneButton }: CaptionFieldPro
           onBlur={() => dispatch(closeUndoGroup())}
           // In landscape Android would cover the preview with a full-screen field.
           disableFullscreenUI
+          placeholderTextColor={palette.quiet}
           selectionColor={palette.accent}
           maxFontSizeMultiplier={1.5}
-          className="max-h-[72px] min-h-12 min-w-0 flex-1 rounded-3xl border border-line bg-card px-5 py-3 font-regular text-[16px] text-content outline-none placeholder:text-quiet focus:border-accent"
+          className="max-h-[72px] min-h-12 min-w-0 flex-1 rounded-3xl border border-line bg-card px-5 py-3 font-regular text-[16px] text-content outline-none focus:border-accent"
         />
         {showsDoneButton ? (
           <IconButton isFilled icon="check" label="Done" onPress={() => Keyboard.dismiss()} />
