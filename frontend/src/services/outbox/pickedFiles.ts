@@ -66,12 +66,12 @@ export async function queuePickedFiles(
       shouldAutoTag: index < autoTagCount,
       createdAt: newestCreatedAt - index,
     };
-    return { request, localPath: getOutboxPath(id), fileName: file.name, batch };
+    return { request, localPath: getOutboxPath(id), fileName: file.name, batch, isRecorded: true };
   });
-  if (batch) await recordBatch(context, saves);
+  await recordBatch(context, saves);
   for (const [file, save] of zip(files, saves)) {
     assertLibraryIsOpen(context);
-    const isCancelled = batch !== null && !(await hasSave(context.database, save.request.id));
+    const isCancelled = !(await hasSave(context.database, save.request.id));
     if (!isCancelled) await queuePickedFile(context, file, save);
   }
 }

@@ -25,8 +25,9 @@ export interface FileSave {
   localPath: string;
   fileName?: string | null;
   durationMs?: number | null;
-  /** Set for a file that `recordBatch` has listed. */
   batch?: OutboxSave['batch'];
+  /** True after `recordBatch`. The save then replaces its row, and is dropped if the user has cancelled it. */
+  isRecorded?: boolean;
   /** Shown, searched and sent until the server's meme, which has the request's id, replaces it. */
   provisionalMeme?: Meme;
 }
@@ -34,10 +35,10 @@ export interface FileSave {
 async function storeSave(
   { database, events }: LibraryContext,
   save: OutboxSave,
-  provisionalMeme?: Meme,
+  { provisionalMeme, isRecorded }: Pick<FileSave, 'provisionalMeme' | 'isRecorded'> = {},
 ): Promise<void> {
   await database.runTransaction(async (transaction) => {
-    await (save.batch ? replaceSave(transaction, save) : insertSave(transaction, save));
+    await (isRecorded ? replaceSave(transaction, save) : insertSave(transaction, save));
     if (provisionalMeme) await putMemes(transaction, [provisionalMeme], { isProvisional: true });
   });
   if (provisionalMeme) events.emit('change', 'memes');
@@ -59,7 +60,7 @@ export function queueLinkSave(
   });
 }
 
-type SaveDescription = Pick<FileSave, 'request' | 'batch' | 'fileName'>;
+type SaveDescription = Pick<FileSave, 'request' | 'batch' | 'fileName' | 'isRecorded'>;
 
 /** The request is never sent, so its `sizeBytes` only marks it as a file. */
 function buildFilelessSave({ request, batch = null, fileName = null }: SaveDescription): OutboxSave {
@@ -97,7 +98,11 @@ export function recordRefusedFile(
   save: SaveDescription,
   { message, detail }: SaveFailure,
 ): Promise<void> {
-  return storeSave(context, { ...buildFilelessSave(save), status: 'refused', failure: { message, detail } });
+  return storeSave(
+    context,
+    { ...buildFilelessSave(save), status: 'refused', failure: { message, detail } },
+    { isRecorded: save.isRecorded },
+  );
 }
 
 export async function queueFileSave(context: LibraryContext, save: FileSave): Promise<void> {
@@ -111,11 +116,7 @@ export async function queueFileSave(context: LibraryContext, save: FileSave): Pr
     return recordRefusedFile(context, save, violation);
   }
   const request = importRequestSchema.parse({ ...save.request, sizeBytes });
-  await storeSave(
-    context,
-    { request, localPath, fileName, batch, status: 'unsent', failure: null },
-    save.provisionalMeme,
-  );
+  await storeSave(context, { request, localPath, fileName, batch, status: 'unsent', failure: null }, save);
 }
 
 export async function retrySave(context: LibraryContext, id: string): Promise<void> {
