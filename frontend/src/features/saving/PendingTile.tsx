@@ -14,6 +14,7 @@ import { removeSaves, retrySave } from '@/services/outbox/saves';
 import { formatUrl } from '@/utils/format';
 
 function describeActivity({ request, state }: PendingSave): string {
+  if (state.step === 'copying') return 'Adding…';
   if (state.step === 'uploadingElsewhere') return 'Uploading from another device…';
   if (request.sizeBytes === null) return 'Fetching link…';
   if (state.step === 'uploading') return state.progress === undefined ? 'Waiting to upload' : 'Uploading…';
@@ -21,13 +22,13 @@ function describeActivity({ request, state }: PendingSave): string {
 }
 
 function ActivityContent({ save }: { save: PendingSave }) {
-  const isOnline = useIsOnline();
+  const isActive = useIsOnline() || save.state.step === 'copying';
   const progress = save.state.step === 'uploading' ? (save.state.progress ?? 0) : 0;
   return (
     <>
-      {isOnline ? <Spinner /> : <Icon name="cloud-off" tone="quiet" />}
+      {isActive ? <Spinner /> : <Icon name="cloud-off" tone="quiet" />}
       <AppText variant="small" tone="quiet" className="text-center">
-        {isOnline ? describeActivity(save) : 'Waiting for connection'}
+        {isActive ? describeActivity(save) : 'Waiting for connection'}
       </AppText>
       {progress > 0 && <ProgressBar label="Upload" fraction={progress} />}
     </>

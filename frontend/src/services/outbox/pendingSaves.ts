@@ -9,6 +9,7 @@ import type { Uploader } from './uploader';
 export type SaveState =
   /** `progress` is undefined while the save waits for its turn. */
   | { step: 'uploading'; progress: number | undefined }
+  | { step: 'copying' }
   | { step: 'uploadingElsewhere' }
   | { step: 'processing' }
   | { step: 'failed'; failure: SaveFailure; canRetry: boolean };
@@ -35,6 +36,7 @@ function getSaveState(save: OutboxSave, job: ImportJob | undefined, progress: nu
       canRetry: save.localPath !== null || save.request.sizeBytes === null,
     };
   if (job?.status === 'failed') return getJobState(job);
+  if (save.status === 'copying') return { step: 'copying' };
   return save.status === 'submitted' ? { step: 'processing' } : { step: 'uploading', progress };
 }
 
